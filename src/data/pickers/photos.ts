@@ -55,6 +55,6 @@ export async function* choosePhotos(
       yield { ...(await fitImage(asset.uri, LONG_EDGE_PX, JPEG)), takenAt };
     }
   } finally {
-    for (const { uri } of assets) if (!uri.startsWith('content:')) discardTemporaryFile(uri);
+    for (const { uri } of assets) discardTemporaryFile(uri);
   }
 }

@@ -11,8 +11,7 @@ function hasCode(error: unknown, code: string): boolean {
 
 async function writeToCache({ name, bytes }: OutgoingFile): Promise<File> {
   const folder = createScratchFolder();
-  // Renaming takes the name literally, while a path would be read as an address, with its # and %.
-  const file = new File(folder, 'outgoing');
+  const file = new File(folder, name);
   try {
     file.create();
     const handle = file.open(FileMode.WriteOnly);
@@ -21,7 +20,6 @@ async function writeToCache({ name, bytes }: OutgoingFile): Promise<File> {
     } finally {
       handle.close();
     }
-    file.rename(name);
     return file;
   } catch (error) {
     folder.delete();
