@@ -1,4 +1,10 @@
-import { STRIDE, type Geometry, type LonLat, type VertexRun } from '../model/geometry';
+import {
+  STRIDE,
+  type Geometry,
+  type GeometryPart,
+  type LonLat,
+  type VertexRun,
+} from '../model/geometry';
 import { wrapLongitude } from './longitude';
 
 const MEAN_RADIUS_M = 6_371_008;
@@ -11,6 +17,14 @@ export interface Measurements {
   areaM2: number;
   /** Of every ring, holes included, as GIS tools count it. */
   perimeterM: number;
+}
+
+/** Sums over edges. They add up, so an edit needs to measure only the edges that it changes. */
+export interface EdgeSums {
+  lengthM: number;
+  /** The signed spherical excess between the edges and the equator, in steradians. */
+  excess: number;
+  sweptDeg: number;
 }
 
 function arcM(lonA: number, latA: number, lonB: number, latB: number): number {
@@ -34,41 +48,56 @@ export function runLengthM({ xyz }: VertexRun): number {
   return totalM;
 }
 
-function ringLengthM(ring: VertexRun): number {
-  const { xyz } = ring;
-  const last = xyz.length - STRIDE;
-  return last < 0 ? 0 : runLengthM(ring) + arcM(xyz[last]!, xyz[last + 1]!, xyz[0]!, xyz[1]!);
+function addEdge(sums: EdgeSums, lonA: number, latA: number, lonB: number, latB: number): void {
+  const stepDeg = wrapLongitude(lonB - lonA);
+  const tanA = Math.tan((latA * RAD_PER_DEG) / 2);
+  const tanB = Math.tan((latB * RAD_PER_DEG) / 2);
+  const rise = Math.tan((stepDeg * RAD_PER_DEG) / 2) * (tanA + tanB);
+  sums.lengthM += arcM(lonA, latA, lonB, latB);
+  sums.excess += 2 * Math.atan2(rise, 1 + tanA * tanB);
+  sums.sweptDeg += stepDeg;
 }
 
-/** Sums the spherical excess between each great-circle edge and the equator. */
-function ringAreaM2({ xyz }: VertexRun): number {
-  if (xyz.length < 3 * STRIDE) return 0;
-  let excess = 0;
-  let sweptDeg = 0;
-  let fromLon = xyz[xyz.length - STRIDE]!;
-  let fromTan = Math.tan((xyz[xyz.length - STRIDE + 1]! * RAD_PER_DEG) / 2);
-  for (let at = 0; at < xyz.length; at += STRIDE) {
-    const stepDeg = wrapLongitude(xyz[at]! - fromLon);
-    const toTan = Math.tan((xyz[at + 1]! * RAD_PER_DEG) / 2);
-    const rise = Math.tan((stepDeg * RAD_PER_DEG) / 2) * (fromTan + toTan);
-    excess += 2 * Math.atan2(rise, 1 + fromTan * toTan);
-    sweptDeg += stepDeg;
-    fromLon = xyz[at]!;
-    fromTan = toTan;
+export function sumPath(path: LonLat[]): EdgeSums {
+  const sums = { lengthM: 0, excess: 0, sweptDeg: 0 };
+  path.slice(1).forEach((to, at) => addEdge(sums, path[at]!.lon, path[at]!.lat, to.lon, to.lat));
+  return sums;
+}
+
+function sumRing({ xyz }: VertexRun): EdgeSums {
+  const sums = { lengthM: 0, excess: 0, sweptDeg: 0 };
+  for (let from = xyz.length - STRIDE, to = 0; to < xyz.length; from = to, to += STRIDE) {
+    addEdge(sums, xyz[from]!, xyz[from + 1]!, xyz[to]!, xyz[to + 1]!);
   }
+  return sums;
+}
+
+/** The sums of a part's line or outer ring, then those of its holes. */
+export function sumPart({ kind, run, holes }: GeometryPart): EdgeSums[] {
+  if (kind === 'polygon') return [run, ...holes].map(sumRing);
+  return [{ lengthM: runLengthM(run), excess: 0, sweptDeg: 0 }];
+}
+
+function enclosedM2({ excess, sweptDeg }: EdgeSums): number {
   // A ring around a pole has measured the band down to the equator: the cap is the rest.
   const steradians = Math.abs(sweptDeg) > 180 ? 2 * Math.PI - Math.abs(excess) : Math.abs(excess);
   return steradians * MEAN_RADIUS_M * MEAN_RADIUS_M;
 }
 
-export function measureGeometry(geometry: Geometry): Measurements {
+/** `sumsOf` lets the editor supply sums that it knows already. */
+export function measureGeometry(
+  geometry: Geometry,
+  sumsOf: (part: GeometryPart, index: number) => EdgeSums[] = sumPart,
+): Measurements {
   const total = { lengthM: 0, areaM2: 0, perimeterM: 0 };
-  for (const { kind, run, holes } of geometry) {
-    if (kind === 'line') total.lengthM += runLengthM(run);
-    if (kind !== 'polygon') continue;
-    const holesM2 = holes.reduce((sum, hole) => sum + ringAreaM2(hole), 0);
-    total.areaM2 += Math.max(0, ringAreaM2(run) - holesM2);
-    total.perimeterM += holes.reduce((sum, hole) => sum + ringLengthM(hole), ringLengthM(run));
-  }
+  geometry.forEach((part, index) => {
+    const sums = sumsOf(part, index);
+    const lengthM = sums.reduce((sum, ring) => sum + ring.lengthM, 0);
+    if (part.kind === 'line') total.lengthM += lengthM;
+    if (part.kind !== 'polygon') return;
+    const [outerM2 = 0, ...holesM2] = sums.map(enclosedM2);
+    total.areaM2 += Math.max(0, outerM2 - holesM2.reduce((sum, holeM2) => sum + holeM2, 0));
+    total.perimeterM += lengthM;
+  });
   return total;
 }
