@@ -1,6 +1,6 @@
 import { fillTileUrl } from '../tiles/tileLayer';
 
-/** Each is a key under `urlProblems` in the offline translations. */
+/** Each is a key under `errors` in the offline translations. */
 export type TileUrlProblem = 'invalid' | 'plainHttp' | 'volunteer';
 
 /** These run on donations, and their usage policies forbid downloading areas. */
