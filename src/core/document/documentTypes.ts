@@ -56,6 +56,11 @@ export interface DocumentSummary {
   undrawn: UndrawnCounts;
   /** The entries of `linked` that became part of the document. The others stay attachments. */
   inlined: string[];
+  /**
+   * Where an archive entry belongs once the document lies at the archive's root. Attachments are
+   * kept under these paths, so that the document's relative links hold without being rewritten.
+   */
+  placeEntry(path: string): string;
 }
 
 /** A feature as the writer gets it. */
@@ -81,4 +86,6 @@ export interface DocumentOutput {
   inArchive: boolean;
   /** The file name extension of a stored image, such as `jpg`. */
   extensionOf(blob: BlobHash): Promise<string>;
+  /** As for reading. It tells which photo a `data:` image is. */
+  keepBytes(bytes: Uint8Array): Promise<BlobHash>;
 }
