@@ -38,7 +38,13 @@ export interface ConflictSummary {
 export const MAX_LISTED_CHANGES = 200;
 
 export function emptySummary(): ConflictSummary {
-  const side = (): SideChanges => ({ featureCount: 0, added: 0, changed: 0, removed: 0, listed: [] });
+  const side = (): SideChanges => ({
+    featureCount: 0,
+    added: 0,
+    changed: 0,
+    removed: 0,
+    listed: [],
+  });
   return {
     local: side(),
     remote: side(),
@@ -47,7 +53,11 @@ export function emptySummary(): ConflictSummary {
 }
 
 /** Counts one feature id. Without a base version, each side is held against the other. */
-export function tallyFeature(summary: ConflictSummary, id: string, versions: FeatureVersions): void {
+export function tallyFeature(
+  summary: ConflictSummary,
+  id: string,
+  versions: FeatureVersions,
+): void {
   const { base, local, remote } = versions;
   tallySide(summary.local, id, base ?? (local && remote), local);
   tallySide(summary.remote, id, base ?? (remote && local), remote);

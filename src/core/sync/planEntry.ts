@@ -51,7 +51,11 @@ export function planEntry({ local, base, remote }: EntryVersions): EntryPlan {
     return { action: 'conflict' };
   }
   const { overruled, ...placement } = combinePlacements(before, local, theirs);
-  return { action: 'download', target: { ...(onlyOurs ? local : theirs), ...placement }, overruled };
+  return {
+    action: 'download',
+    target: { ...(onlyOurs ? local : theirs), ...placement },
+    overruled,
+  };
 }
 
 export type Placement = Pick<EntryState, 'name' | 'parentId'>;

@@ -1,0 +1,1 @@
+export { createHttpRemote as createAppRemote } from './httpRemote';
