@@ -65,8 +65,9 @@ describe('saving on Android', () => {
     folder.create();
     jest.spyOn(Directory, 'pickDirectoryAsync').mockResolvedValue(folder);
     jest.spyOn(File.prototype, 'copy').mockImplementation(async function (this: File, target) {
-      if (new File(target, this.name).exists) throw codedError('ERR_DESTINATION_ALREADY_EXISTS');
-      this.copySync(target);
+      const copy = new File(target, this.name);
+      if (copy.exists) throw codedError('ERR_DESTINATION_ALREADY_EXISTS');
+      this.copySync(copy);
     });
     expect(await deliverFile(outgoing('a.gpx', 'first'), 'save')).toBe('saved');
     expect(await deliverFile(outgoing('a.gpx', 'second'), 'save')).toBe('saved');
