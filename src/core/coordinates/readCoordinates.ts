@@ -49,7 +49,7 @@ function plainSpelling(input: string): string {
     .replace(/[º˚]/g, '°')
     .replace(/[′’‘´`]/g, "'")
     .replace(/[″”“]|''/g, '"')
-    .replace(/^[\s([]*LAT(?:ITUDE)?[\s:=]*(.*)(?:LON(?:G|GITUDE)?|LNG)[\s:=]*/, '$1 ')
+    .replace(/^[\s([]*LAT(?:ITUDE)?[\s:=]*(.*)(?:LON(?:GITUDE|G)?|LNG)[\s:=]*/, '$1 ')
     .replace(/[()[\]\u200B-\u200F\u202A-\u202E]/g, ' ')
     .replace(/(\d):(?=\d)/g, '$1 ')
     .trim();
