@@ -16,7 +16,8 @@ export async function writeWmsSource(sql: Sql, source: WmsSource): Promise<void>
   await sql.run(
     `INSERT INTO wms_sources (id, url, layer, title, url_template, opacity, enabled, problem)
      VALUES (?, ?, ?, ?, ?, ?, ?, ?)
-     ON CONFLICT (id) DO UPDATE SET layer = excluded.layer, title = excluded.title,
+     ON CONFLICT (id) DO UPDATE SET url = excluded.url, layer = excluded.layer,
+       title = excluded.title,
        url_template = excluded.url_template, opacity = excluded.opacity,
        enabled = excluded.enabled, problem = excluded.problem`,
     [id, url, layer, title, urlTemplate, opacity, Number(enabled), problem],
