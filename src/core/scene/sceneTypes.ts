@@ -1,5 +1,5 @@
 import type { HexColor, IconId } from '../model/feature';
-import type { Geometry, LonLat } from '../model/geometry';
+import type { FeatureKind, Geometry, LonLat } from '../model/geometry';
 
 /** Something temporary that a tool draws. It is culled and simplified like any feature. */
 export interface Sketch {
@@ -15,6 +15,8 @@ export interface Sketch {
 export interface SceneMarker {
   key: string;
   position: LonLat;
+  /** A line or polygon gets a marker while it is too small to see. */
+  kind: FeatureKind;
   color: HexColor;
   iconId: IconId | null;
   name: string;

@@ -1,0 +1,114 @@
+import { boxesMeet, type WorldBox } from './box';
+import { gatherCrowd, type Crowd } from './crowd';
+import type { Piece } from './piece';
+
+/**
+ * A quadtree over the centres of pieces. Unlike a packed index it takes single edits, and each
+ * node remembers its crowd, so a view costs by the cells on screen and not by the pieces in them.
+ */
+export interface PieceTree {
+  /** Null once the node has split. */
+  pieces: Piece[] | null;
+  quarters: (PieceTree | undefined)[] | null;
+  /** Undefined when out of date, null when the node is empty. */
+  crowd: Crowd | null | undefined;
+}
+
+const LEAF_PIECES = 8;
+/** Cells of about 2 m at the equator. */
+const MAX_DEPTH = 24;
+const CELLS = 2 ** MAX_DEPTH;
+
+export function createTree(): PieceTree {
+  return { pieces: [], quarters: null, crowd: undefined };
+}
+
+/** Walks down to the piece's leaf and adds or removes it there. */
+export function placePiece(root: PieceTree, piece: Piece, present: boolean, depth = 0): void {
+  const column = (piece.x * CELLS) | 0;
+  const row = Math.min(CELLS - 1, piece.y * CELLS) | 0;
+  let bit = MAX_DEPTH - depth;
+  let node = root;
+  for (let quarters = node.quarters; quarters; quarters = node.quarters) {
+    node.crowd = undefined;
+    bit--;
+    node = quarters[((column >> bit) & 1) | (((row >> bit) & 1) << 1)] ??= createTree();
+  }
+  node.crowd = undefined;
+  const pieces = node.pieces!;
+  if (!present) {
+    node.pieces = pieces.filter((other) => other !== piece);
+  } else if (pieces.push(piece) > LEAF_PIECES && bit > 0) {
+    node.pieces = null;
+    node.quarters = [undefined, undefined, undefined, undefined];
+    for (let at = 0; at < pieces.length; at++) placePiece(node, pieces[at]!, true, MAX_DEPTH - bit);
+  }
+}
+
+/** Removes every piece that matches, and the nodes that this empties. Says if anything changed. */
+export function pruneTree(node: PieceTree, isGone: (piece: Piece) => boolean): boolean {
+  const { pieces, quarters } = node;
+  let changed = false;
+  if (pieces?.some(isGone)) {
+    node.pieces = pieces.filter((piece) => !isGone(piece));
+    changed = true;
+  }
+  quarters?.forEach((quarter, at) => {
+    if (!quarter || !pruneTree(quarter, isGone)) return;
+    changed = true;
+    if (quarter.pieces?.length === 0) quarters[at] = undefined;
+  });
+  if (changed && quarters?.every((quarter) => !quarter)) Object.assign(node, createTree());
+  if (changed) node.crowd = undefined;
+  return changed;
+}
+
+export function crowdOfTree(node: PieceTree): Crowd | null {
+  if (node.crowd !== undefined) return node.crowd;
+  const members: (Crowd | Piece)[] = node.pieces?.slice() ?? [];
+  for (let at = 0; node.quarters && at < 4; at++) {
+    const quarter = node.quarters[at];
+    const crowd = quarter && crowdOfTree(quarter);
+    if (crowd) members.push(crowd);
+  }
+  return (node.crowd = members.length > 0 ? gatherCrowd(members) : null);
+}
+
+/** Adds the pieces in view to `found`. Gives up, and returns false, once it holds over `limit`. */
+export function findPieces(
+  node: PieceTree,
+  view: WorldBox,
+  found: Piece[],
+  limit: number,
+): boolean {
+  const crowd = crowdOfTree(node);
+  if (!crowd || !boxesMeet(crowd, view)) return true;
+  const { pieces, quarters } = node;
+  for (let at = 0; pieces && at < pieces.length; at++) {
+    if (boxesMeet(pieces[at]!, view) && found.push(pieces[at]!) > limit) return false;
+  }
+  return !quarters || quarters.every((part) => !part || findPieces(part, view, found, limit));
+}
+
+/** Adds what is in view to `found`: a crowd for each cell `depth` levels down, or single pieces. */
+export function findCrowds(
+  node: PieceTree,
+  view: WorldBox,
+  depth: number,
+  found: (Crowd | Piece)[],
+): void {
+  const crowd = crowdOfTree(node);
+  if (!crowd || !boxesMeet(crowd, view)) return;
+  const { pieces, quarters } = node;
+  if (pieces && pieces.length <= LEAF_PIECES) {
+    for (let at = 0; at < pieces.length; at++) {
+      if (boxesMeet(pieces[at]!, view)) found.push(pieces[at]!);
+    }
+  } else if (!quarters || depth <= 0) {
+    found.push(crowd);
+  } else {
+    for (let at = 0; at < 4; at++) {
+      if (quarters[at]) findCrowds(quarters[at]!, view, depth - 1, found);
+    }
+  }
+}
