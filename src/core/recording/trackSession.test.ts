@@ -66,6 +66,13 @@ describe('pausing', () => {
     expect([lines[0]!.run.xyz[2], lines[0]!.run.xyz[5]]).toEqual([120, NaN]);
   });
 
+  it('bridges a tunnel, but draws no line across an hour without fixes', () => {
+    const fixes = [fixAt(0, 0), fixAt(240, 3000), fixAt(3840, 50_000), fixAt(3850, 50_020)];
+    const { session, samples } = sampleFixes(beginSession(at(0)), fixes);
+    expect(samples.map(({ segment }) => segment)).toEqual([0, 0, 1, 1]);
+    expect(session.distanceM).toBeCloseTo(3020, 3);
+  });
+
   it('makes no line of lone fixes', () => {
     const lone = [0, 1].map((segment) => ({ ...fixAt(segment, 0), segment }));
     expect(geometryOfTrack(appendSamples(new Map(), lone))).toBeNull();

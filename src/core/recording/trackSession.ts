@@ -8,7 +8,7 @@ export interface TrackFix extends LonLat {
   time: number;
 }
 
-/** A fix that was kept. Each resume starts a new segment. */
+/** A fix that was kept. A pause or a long gap starts a new segment. */
 export interface TrackSample extends TrackFix {
   segment: number;
 }
@@ -18,7 +18,8 @@ export interface TrackSession {
   state: 'recording' | 'paused';
   startedAt: number;
   segment: number;
-  segmentStartedAt: number;
+  /** The start, or the last resume. */
+  runningSince: number;
   /** Time spent recording up to the last pause. */
   bankedMs: number;
   distanceM: number;
@@ -33,13 +34,15 @@ const WORST_ACCURACY_M = 50;
 const OLDEST_FIRST_FIX_MS = 30_000;
 /** Long enough that a permission prompt or a bridge overhead does not count as a lost signal. */
 const SIGNAL_LOST_MS = 30_000;
+/** After so long without a fix, nobody knows which way the user went. */
+const LONGEST_GAP_MS = 10 * 60_000;
 
 export function beginSession(now: number): TrackSession {
   return {
     state: 'recording',
     startedAt: now,
     segment: 0,
-    segmentStartedAt: now,
+    runningSince: now,
     bankedMs: 0,
     distanceM: 0,
     pointCount: 0,
@@ -49,7 +52,7 @@ export function beginSession(now: number): TrackSession {
 
 /** Pauses do not count. */
 export function recordedMs(session: TrackSession, now: number): number {
-  const runningMs = session.state === 'recording' ? now - session.segmentStartedAt : 0;
+  const runningMs = session.state === 'recording' ? now - session.runningSince : 0;
   return session.bankedMs + Math.max(0, runningMs);
 }
 
@@ -59,12 +62,16 @@ export function pauseSession(session: TrackSession, now: number): TrackSession {
 
 export function resumeSession(session: TrackSession, now: number): TrackSession {
   if (session.state === 'recording') return session;
-  return { ...session, state: 'recording', segment: session.segment + 1, segmentStartedAt: now };
+  return { ...session, state: 'recording', segment: session.segment + 1, runningSince: now };
 }
 
 /** The last moment at which the recording is known to have been running. */
 export function lastActiveAt(session: TrackSession): number {
-  return Math.max(session.segmentStartedAt, session.last?.time ?? 0);
+  return Math.max(session.runningSince, session.last?.time ?? 0);
+}
+
+export function hasLapsed(session: TrackSession, now: number): boolean {
+  return now - lastActiveAt(session) > LONGEST_GAP_MS;
 }
 
 export function lacksSignal(session: TrackSession, now: number): boolean {
@@ -74,7 +81,7 @@ export function lacksSignal(session: TrackSession, now: number): boolean {
 function isTrustworthy({ lon, lat, accuracyM, time }: TrackFix, session: TrackSession): boolean {
   // iOS marks an invalid position with a negative accuracy.
   const accurate = accuracyM === null || (accuracyM >= 0 && accuracyM <= WORST_ACCURACY_M);
-  const fresh = time >= session.segmentStartedAt - OLDEST_FIRST_FIX_MS;
+  const fresh = time >= session.runningSince - OLDEST_FIRST_FIX_MS;
   return accurate && fresh && Math.abs(lon) <= 180 && Math.abs(lat) <= 90;
 }
 
@@ -91,8 +98,9 @@ export function sampleFixes(
   const samples: TrackSample[] = [];
   if (session.state === 'paused') return { session, samples };
   for (const fix of [...fixes].sort((a, b) => a.time - b.time)) {
-    const { last, segment } = session;
+    const { last } = session;
     if (!isTrustworthy(fix, session) || (last && fix.time <= last.time)) continue;
+    const segment = session.segment + (hasLapsed(session, fix.time) ? 1 : 0);
     const continues = last?.segment === segment;
     const stepM = continues ? distanceM(last, fix) : 0;
     if (continues && fix.time - last.time < SAMPLE_INTERVAL_MS && stepM < SAMPLE_DISTANCE_M) {
@@ -102,6 +110,7 @@ export function sampleFixes(
     samples.push(sample);
     session = {
       ...session,
+      segment,
       distanceM: session.distanceM + stepM,
       pointCount: session.pointCount + 1,
       last: sample,

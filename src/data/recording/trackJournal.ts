@@ -19,7 +19,7 @@ const SELECT_SAMPLES = `SELECT segment, lon, lat, elevation_m AS elevationM,
 
 async function readSession(sql: Sql): Promise<TrackSession | null> {
   const [row] = await sql.all<Omit<TrackSession, 'last'>>(
-    `SELECT state, started_at AS startedAt, segment, segment_started_at AS segmentStartedAt,
+    `SELECT state, started_at AS startedAt, segment, running_since AS runningSince,
        banked_ms AS bankedMs, distance_m AS distanceM, point_count AS pointCount
      FROM track_session`,
   );
@@ -33,7 +33,7 @@ async function writeSession(sql: Sql, session: TrackSession): Promise<TrackSessi
     session.state,
     session.startedAt,
     session.segment,
-    session.segmentStartedAt,
+    session.runningSince,
     session.bankedMs,
     session.distanceM,
     session.pointCount,

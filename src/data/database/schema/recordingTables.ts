@@ -5,7 +5,7 @@ export const RECORDING_TABLES = `
     state TEXT NOT NULL CHECK (state IN ('recording', 'paused')),
     started_at REAL NOT NULL,
     segment INTEGER NOT NULL,
-    segment_started_at REAL NOT NULL,
+    running_since REAL NOT NULL,
     banked_ms REAL NOT NULL,
     distance_m REAL NOT NULL,
     point_count INTEGER NOT NULL
