@@ -3,7 +3,7 @@ import path from 'node:path';
 
 export const PROJECT_ROOT = path.resolve(__dirname, '..');
 
-/** Runs an installed package's command-line script, and throws if it fails. */
+/** Runs an installed package's command-line script, and ends this process if it fails. */
 export function runTool(script: string, args: string[], options: SpawnSyncOptions = {}): void {
   const { status, error } = spawnSync(process.execPath, [require.resolve(script), ...args], {
     cwd: PROJECT_ROOT,
@@ -11,5 +11,6 @@ export function runTool(script: string, args: string[], options: SpawnSyncOption
     ...options,
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...options.env },
   });
-  if (status !== 0) throw error ?? new Error(`${script} ${args[0]} ended with status ${status}`);
+  if (error) throw error;
+  if (status !== 0) process.exit(status ?? 1);
 }

@@ -47,7 +47,7 @@ function LaunchGate(): ReactElement {
       {state.status === 'failed' && <LaunchFailure error={state.error} />}
       {state.status === 'ready' && (
         <CrashGuard>
-          <View style={styles.fill} aria-hidden={covered}>
+          <View testID="app-ready" style={styles.fill} aria-hidden={covered}>
             <AppStack />
           </View>
           <NoticeHost />

@@ -46,6 +46,11 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radius.lg,
     borderTopRightRadius: radius.lg,
   },
-  body: { flexShrink: 1, gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  body: {
+    flexShrink: 1,
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.md,
+  },
   untitled: { paddingTop: spacing.md },
 });

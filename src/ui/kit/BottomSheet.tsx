@@ -34,7 +34,11 @@ export function BottomSheet({
         style={[styles.sheet, { backgroundColor: colors.surface, paddingBottom }]}
       >
         <PanelHeader title={title} subtitle={subtitle} onClose={onDismiss} />
-        {scroll ? <ScrollView keyboardShouldPersistTaps="handled">{children}</ScrollView> : children}
+        {scroll ? (
+          <ScrollView keyboardShouldPersistTaps="handled">{children}</ScrollView>
+        ) : (
+          children
+        )}
       </View>
     </Overlay>
   );

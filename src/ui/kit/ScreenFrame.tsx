@@ -68,7 +68,11 @@ export function ScreenFrame({
               {title}
             </Text>
             {subtitle ? (
-              <Text variant="bodySmall" numberOfLines={1} style={{ color: colors.onSurfaceVariant }}>
+              <Text
+                variant="bodySmall"
+                numberOfLines={1}
+                style={{ color: colors.onSurfaceVariant }}
+              >
                 {subtitle}
               </Text>
             ) : null}

@@ -18,7 +18,10 @@ export function RowGroup({ children }: { children: ReactNode }): ReactElement {
   const { colors } = useAppTheme();
   return (
     <View
-      style={[styles.group, { backgroundColor: colors.surface, borderColor: colors.outlineVariant }]}
+      style={[
+        styles.group,
+        { backgroundColor: colors.surface, borderColor: colors.outlineVariant },
+      ]}
     >
       {Children.toArray(children).map((row, index) => (
         <Fragment key={(row as ReactElement).key}>

@@ -1,0 +1,52 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { appInfo } from '@state/appInfo';
+import { ListRow, RowGroup, ScreenFrame, SectionHeading } from '@ui/kit';
+
+import { DisplaySection } from './DisplaySection';
+import { ExtendedSection } from './ExtendedSection';
+import { LinkRow } from './LinkRow';
+
+export function PreferencesScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ScreenFrame tab scroll title={t('tabs.settings')}>
+      <RowGroup>
+        <ListRow
+          icon="cloud-outline"
+          label={t('settings:backup.title')}
+          description={t('settings:backup.hint')}
+          endIcon="chevron-right"
+          onPress={() => router.push('/backup')}
+        />
+      </RowGroup>
+      <DisplaySection />
+      <ExtendedSection />
+      <SectionHeading title={t('settings:about.title')} />
+      <RowGroup>
+        {appInfo.donationUrl !== '' && (
+          <LinkRow
+            icon="heart-outline"
+            label={t('settings:about.donate')}
+            description={t('settings:about.donateHint')}
+            url={appInfo.donationUrl}
+          />
+        )}
+        <ListRow
+          icon="shield-check-outline"
+          label={t('settings:about.privacy')}
+          description={t('settings:about.privacyHint')}
+        />
+        <ListRow
+          icon="information-outline"
+          label={t('settings:credits.title')}
+          description={t('settings:about.version', { version: appInfo.version })}
+          endIcon="chevron-right"
+          onPress={() => router.push('/credits')}
+        />
+      </RowGroup>
+    </ScreenFrame>
+  );
+}
