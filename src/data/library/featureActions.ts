@@ -1,0 +1,124 @@
+import { AppError } from '@core/model/appError';
+import { MAX_PHOTOS, type FeatureContent, type FeatureRef, type Photo } from '@core/model/feature';
+
+import type { Sql } from '../database/sqlDatabase';
+import { openConveyor } from './conveyor';
+import { byId, findFeature, pageSourcedFeatures } from './featurePages';
+import { insertRows, patchRow, retireDeletedId, setRowDeleted } from './featureRows';
+import { beginEdit } from './fileActions';
+import { noLongerThere } from './fileRows';
+import type { Library } from './libraryHandle';
+
+type Changes = Partial<FeatureContent>;
+
+async function editFeature(
+  library: Library,
+  { fileId, id }: FeatureRef,
+  edit: (tx: Sql, documentId: number) => Promise<unknown>,
+): Promise<void> {
+  await library.db.transaction(async (tx) => {
+    await edit(tx, (await beginEdit(library, tx, fileId)).documentId);
+  });
+  library.events.emit({ type: 'feature', fileId, id });
+}
+
+/** `alsoDo` joins the transaction, for work that must happen together with the save or not at all. */
+export async function addFeature(
+  library: Library,
+  fileId: string,
+  content: FeatureContent,
+  alsoDo?: (tx: Sql) => Promise<unknown>,
+): Promise<FeatureRef> {
+  const ref = { fileId, id: library.newId() };
+  await editFeature(library, ref, async (tx, documentId) => {
+    await insertRows(tx, documentId, [{ ...content, id: ref.id, createdAt: library.now() }]);
+    await alsoDo?.(tx);
+  });
+  return ref;
+}
+
+/**
+ * Saves only the touched fields; a function computes them from the feature as it is stored now.
+ * If a download removed the feature while it was open, `asOpened` makes it again.
+ */
+export function updateFeature(
+  library: Library,
+  ref: FeatureRef,
+  changes: Changes | ((current: FeatureContent) => Changes),
+  asOpened?: FeatureContent,
+): Promise<void> {
+  return editFeature(library, ref, async (tx, documentId) => {
+    const stored = await findFeature(tx, documentId, ref.id);
+    const current = stored ?? asOpened;
+    if (!current) throw noLongerThere();
+    if (!stored) {
+      await retireDeletedId(tx, documentId, ref.id);
+      await insertRows(tx, documentId, [{ ...current, id: ref.id, createdAt: library.now() }]);
+    }
+    await patchRow(
+      tx,
+      documentId,
+      ref.id,
+      typeof changes === 'function' ? changes(current) : changes,
+    );
+  });
+}
+
+export function addPhotos(
+  library: Library,
+  ref: FeatureRef,
+  added: readonly Photo[],
+  asOpened?: FeatureContent,
+): Promise<void> {
+  const withAdded = (current: FeatureContent): Changes => {
+    const photos = [...new Map([...current.photos, ...added].map((p) => [p.blob, p])).values()];
+    if (photos.length > Math.max(MAX_PHOTOS, current.photos.length)) {
+      const message = `A feature holds at most ${MAX_PHOTOS} photos`;
+      throw new AppError('files:tooManyPhotos', message, { max: MAX_PHOTOS });
+    }
+    return { photos };
+  };
+  return updateFeature(library, ref, withAdded, asOpened);
+}
+
+export function deleteFeature(library: Library, ref: FeatureRef): Promise<void> {
+  return editFeature(library, ref, (tx, documentId) => setRowDeleted(tx, documentId, ref.id, true));
+}
+
+/** Undoes a delete: in its old place if the row is still there, else afresh from `asDeleted`. */
+export function restoreFeature(
+  library: Library,
+  ref: FeatureRef,
+  asDeleted: FeatureContent,
+): Promise<void> {
+  return editFeature(library, ref, async (tx, documentId) => {
+    await setRowDeleted(tx, documentId, ref.id, false);
+    if (await findFeature(tx, documentId, ref.id)) return;
+    await retireDeletedId(tx, documentId, ref.id);
+    await insertRows(tx, documentId, [{ ...asDeleted, id: ref.id, createdAt: library.now() }]);
+  });
+}
+
+/** Moves a feature with its style, images and fields. It gets a new id in the other file. */
+export async function moveFeature(
+  library: Library,
+  ref: FeatureRef,
+  toFileId: string,
+): Promise<FeatureRef> {
+  const moved = { fileId: toFileId, id: library.newId() };
+  await editFeature(library, ref, async (tx, documentId) => {
+    const target = await beginEdit(library, tx, toFileId);
+    const { value: page } = await pageSourcedFeatures(
+      tx,
+      documentId,
+      byId(documentId, ref.id),
+    ).next();
+    const feature = page?.[0];
+    if (!feature) throw noLongerThere();
+    const convey = await openConveyor(tx, documentId, target.documentId, feature.meta);
+    await convey(tx, [{ ...feature, id: moved.id }]);
+    await setRowDeleted(tx, documentId, ref.id, true);
+  });
+  library.events.emit({ type: 'feature', ...moved });
+  return moved;
+}

@@ -1,0 +1,130 @@
+import type { Pace } from '@core/async/job';
+import { streamBytes, streamSource, type ByteStream } from '@core/bytes/byteSource';
+import { isKmlPath } from '@core/archive/openPackage';
+import type { Attachments, DocumentSummary, ReadFeature } from '@core/document/documentTypes';
+import { readDocument } from '@core/document/readDocument';
+import type { BlobHash, Photo } from '@core/model/feature';
+import type { FeatureIdentity } from '@core/model/featureIds';
+
+import { describePhoto } from '../blobs/imageFacts';
+import type { Sql } from '../database/sqlDatabase';
+import { addAttachments, writeFields, type DocumentId } from '../library/documentRows';
+import { insertRows, type NewRow } from '../library/featureRows';
+import type { Library } from '../library/libraryHandle';
+
+export interface StagingInput {
+  path: string;
+  open(): ByteStream;
+  /** Every other file that came with the document, already stored. */
+  stored: Attachments;
+  keep(stream: ByteStream): Promise<BlobHash>;
+  nextIdentity(): FeatureIdentity;
+  /** When each photo was taken, where that is known. */
+  photoTimes?: Record<BlobHash, number>;
+}
+
+export interface StagingResult extends Pick<DocumentSummary, 'format' | 'undrawn'> {
+  featureCount: number;
+}
+
+/** A commit waits for the disk, so features are gathered up to one of these. */
+const COMMIT_ROWS = 500;
+const COMMIT_WEIGHT = 512 * 1024;
+
+/** Reads a document into the empty, unattached `documentId`. Imports and downloads both end here. */
+export async function fillDocument(
+  library: Library,
+  documentId: DocumentId,
+  input: StagingInput,
+  pace: Pace,
+): Promise<StagingResult> {
+  const reader = readDocument(readerInput(library, input), pace);
+  const ids: string[] = [];
+  let rows: NewRow[] = [];
+  let weight = 0;
+  // SQLite stores one batch on its own thread while the next is being read.
+  let storing: Promise<void> = Promise.resolve();
+  const commit = async (): Promise<void> => {
+    const batch = rows;
+    [rows, weight] = [[], 0];
+    await storing;
+    storing = library.db.transaction((tx) => insertRows(tx, documentId, batch));
+    void Promise.allSettled([storing]);
+  };
+
+  let step = await reader.next();
+  for (; !step.done; step = await reader.next()) {
+    for (const feature of step.value) {
+      const row = Object.assign(feature, input.nextIdentity());
+      ids.push(row.id);
+      rows.push(row);
+      weight += weigh(feature);
+      if (rows.length >= COMMIT_ROWS || weight >= COMMIT_WEIGHT) await commit();
+    }
+    await pace();
+  }
+  await commit();
+  await storing;
+
+  const summary = step.value;
+  const original = summary.format === 'gpx' ? await input.keep(input.open()) : null;
+  await library.db.transaction(async (tx) => {
+    await tx.run('UPDATE documents SET original_blob = ? WHERE id = ?', [original, documentId]);
+    await storeSummary(tx, documentId, summary, input.stored, ids);
+  });
+  return { format: summary.format, undrawn: summary.undrawn, featureCount: ids.length };
+}
+
+function weigh({ lead, source, geometry }: ReadFeature): number {
+  if (source !== null) return source.length + (lead?.length ?? 0);
+  return geometry.reduce((sum, part) => sum + part.run.xyz.byteLength, 0);
+}
+
+function readerInput(library: Library, input: StagingInput): Parameters<typeof readDocument>[0] {
+  const stored = [...input.stored];
+  const opener = (blob: BlobHash) =>
+    async function* (): ByteStream {
+      yield* streamSource(await library.blobs.open(blob));
+    };
+  const photos = new Map<BlobHash, Photo>();
+  return {
+    path: input.path,
+    open: input.open,
+    linked: new Map(stored.filter(([p]) => isKmlPath(p)).map(([p, blob]) => [p, opener(blob)])),
+    attachments: new Map(stored.filter(([path]) => !isKmlPath(path))),
+    keepBytes: (bytes) => input.keep(streamBytes(bytes)),
+    describePhoto: async (blob) => {
+      const takenAt = input.photoTimes?.[blob] ?? null;
+      const photo = photos.get(blob) ?? { ...(await describePhoto(library.blobs, blob)), takenAt };
+      photos.set(blob, photo);
+      return photo;
+    },
+  };
+}
+
+async function storeSummary(
+  tx: Sql,
+  documentId: DocumentId,
+  summary: DocumentSummary,
+  stored: Attachments,
+  ids: string[],
+): Promise<void> {
+  await writeFields(tx, documentId, summary.fields);
+  if (summary.frame !== null) {
+    await tx.run('INSERT INTO document_frames VALUES (?, ?)', [documentId, summary.frame]);
+  }
+  const inlined = new Set(summary.inlined);
+  const kept = [...stored].filter(([path]) => !inlined.has(path));
+  await addAttachments(
+    tx,
+    documentId,
+    new Map(kept.map(([p, blob]) => [summary.placeEntry(p), blob])),
+  );
+  for (const { color, iconId, indexes } of summary.lateLooks) {
+    await tx.run(
+      `UPDATE features SET color = ?, icon_id = ?
+       WHERE document_id = ? AND id IN (SELECT value FROM json_each(?))`,
+      [color, iconId, documentId, JSON.stringify(indexes.map((index) => ids[index]))],
+    );
+  }
+}
