@@ -7,7 +7,7 @@ import { MAX_NAME_LENGTH } from './library';
 const STROKED: Record<string, string> = { ł: 'l', ø: 'o', đ: 'd', ß: 'ss' };
 
 /** Text as a search compares it: without case or accents. */
-export function foldText(text: string): string {
+export function searchKeyOf(text: string): string {
   const lower = text.toLowerCase();
   if (!/[^\0-\x7f]/.test(lower)) return lower;
   return lower

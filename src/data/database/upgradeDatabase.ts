@@ -1,6 +1,7 @@
 import { AppError } from '@core/model/appError';
 
 import { BACKUP_TABLES } from './schema/backupTables';
+import { DRAWING_TABLES } from './schema/drawingTables';
 import { LIBRARY_TABLES } from './schema/libraryTables';
 import { OFFLINE_TABLES } from './schema/offlineTables';
 import { RECORDING_TABLES } from './schema/recordingTables';
@@ -9,7 +10,14 @@ import type { SqlDatabase } from './sqlDatabase';
 
 /** Step n takes a database from version n to n + 1. A released step never changes. */
 const STEPS: readonly string[] = [
-  [LIBRARY_TABLES, BACKUP_TABLES, RECORDING_TABLES, OFFLINE_TABLES, WMS_TABLES].join(';\n'),
+  [
+    LIBRARY_TABLES,
+    BACKUP_TABLES,
+    DRAWING_TABLES,
+    RECORDING_TABLES,
+    OFFLINE_TABLES,
+    WMS_TABLES,
+  ].join(';\n'),
 ];
 
 export async function upgradeDatabase(db: SqlDatabase): Promise<void> {

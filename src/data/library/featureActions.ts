@@ -2,8 +2,7 @@ import { AppError } from '@core/model/appError';
 import { MAX_PHOTOS, type FeatureContent, type FeatureRef, type Photo } from '@core/model/feature';
 
 import type { Sql } from '../database/sqlDatabase';
-import { openConveyor } from './conveyor';
-import { byId, findFeature, pageSourcedFeatures } from './featurePages';
+import { findFeature } from './featurePages';
 import { insertRows, patchRow, retireDeletedId, setRowDeleted } from './featureRows';
 import { beginEdit } from './fileActions';
 import { noLongerThere } from './fileRows';
@@ -11,7 +10,8 @@ import type { Library } from './libraryHandle';
 
 type Changes = Partial<FeatureContent>;
 
-async function editFeature(
+/** Runs one edit of a feature as one transaction, which also marks its file as edited. */
+export async function editFeature(
   library: Library,
   { fileId, id }: FeatureRef,
   edit: (tx: Sql, documentId: number) => Promise<unknown>,
@@ -97,28 +97,4 @@ export function restoreFeature(
     await retireDeletedId(tx, documentId, ref.id);
     await insertRows(tx, documentId, [{ ...asDeleted, id: ref.id, createdAt: library.now() }]);
   });
-}
-
-/** Moves a feature with its style, images and fields. It gets a new id in the other file. */
-export async function moveFeature(
-  library: Library,
-  ref: FeatureRef,
-  toFileId: string,
-): Promise<FeatureRef> {
-  const moved = { fileId: toFileId, id: library.newId() };
-  await editFeature(library, ref, async (tx, documentId) => {
-    const target = await beginEdit(library, tx, toFileId);
-    const { value: page } = await pageSourcedFeatures(
-      tx,
-      documentId,
-      byId(documentId, ref.id),
-    ).next();
-    const feature = page?.[0];
-    if (!feature) throw noLongerThere();
-    const convey = await openConveyor(tx, documentId, target.documentId, feature.meta);
-    await convey(tx, [{ ...feature, id: moved.id }]);
-    await setRowDeleted(tx, documentId, ref.id, true);
-  });
-  library.events.emit({ type: 'feature', ...moved });
-  return moved;
 }

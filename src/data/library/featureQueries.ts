@@ -1,5 +1,5 @@
 import type { DrawableFeature, Feature, FeatureListing, FeatureRef } from '@core/model/feature';
-import { foldText } from '@core/model/names';
+import { searchKeyOf } from '@core/model/names';
 
 import { findFeature, pageDrawables } from './featurePages';
 import { findFile } from './fileRows';
@@ -45,7 +45,7 @@ export async function searchFeatures(
   text: string,
   limit: number,
 ): Promise<FeatureListing[]> {
-  const folded = foldText(text.trim());
+  const folded = searchKeyOf(text.trim());
   if (!folded) return [];
   const find = (where: string, params: string[], count: number): Promise<FeatureListing[]> =>
     library.db.all(

@@ -1,7 +1,7 @@
 import type { FeatureContent, FeatureField } from '@core/model/feature';
 import type { FeatureIdentity } from '@core/model/featureIds';
 import { kindOfGeometry } from '@core/model/geometry';
-import { foldText } from '@core/model/names';
+import { searchKeyOf } from '@core/model/names';
 import { packGeometries } from '@core/model/packGeometry';
 
 import type { Sql, SqlValue } from '../database/sqlDatabase';
@@ -26,7 +26,7 @@ export async function insertRows(tx: Sql, documentId: DocumentId, rows: NewRow[]
     row.createdAt,
     kindOfGeometry(row.geometry),
     row.name,
-    foldText(row.name),
+    searchKeyOf(row.name),
     row.color,
     row.iconId,
     row.photos,
@@ -69,9 +69,10 @@ export async function patchRow(
 
   const touched = (Object.keys(changes) as FeatureField[]).filter((f) => changes[f] !== undefined);
   const edited = [...new Set([...(JSON.parse(row.edited) as FeatureField[]), ...touched])].sort();
-  const columns = Object.entries({ ...columnsOf(changes), edited: JSON.stringify(edited) }).filter(
-    (column): column is [string, SqlValue] => column[1] !== undefined,
-  );
+  const columns = Object.entries<SqlValue | undefined>({
+    ...columnsOf(changes),
+    edited: JSON.stringify(edited),
+  }).filter((column): column is [string, SqlValue] => column[1] !== undefined);
   await tx.run(`UPDATE features SET ${columns.map(([name]) => `${name} = ?`)} WHERE key = ?`, [
     ...columns.map(([, value]) => value),
     row.key,
@@ -112,7 +113,7 @@ function columnsOf(changes: Partial<FeatureContent>): Record<string, SqlValue | 
   const name = changes.name?.replaceAll('\0', '');
   return {
     name,
-    folded_name: name && foldText(name),
+    folded_name: name && searchKeyOf(name),
     description: changes.description?.replaceAll('\0', ''),
     color: changes.color,
     icon_id: changes.iconId,
