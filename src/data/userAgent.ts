@@ -1,4 +1,4 @@
-import { version } from '../../package.json';
+import { name, version } from '../../package.json';
 
-/** Tile servers refuse anonymous clients. The native config gives the map the same name. */
-export const USER_AGENT = `KmlGpxMapManager/${version}`;
+/** Tile servers refuse anonymous clients. `plugins/withTileUserAgent.js` gives the map the same. */
+export const USER_AGENT = `${name}/${version}`;

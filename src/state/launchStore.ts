@@ -1,5 +1,7 @@
 import { create } from 'zustand';
 
+import { openAppLibrary } from '@data/library/appLibrary';
+
 import { loadPreferences } from './preferencesStore';
 
 type LaunchState = { status: 'starting' | 'ready' } | { status: 'failed'; error: unknown };
@@ -10,7 +12,7 @@ export const useLaunch = create<LaunchState>(() => ({ status: 'starting' }));
 export async function launch(loadAssets: () => Promise<void>): Promise<void> {
   useLaunch.setState({ status: 'starting' }, true);
   try {
-    await Promise.all([loadAssets(), loadPreferences()]);
+    await Promise.all([loadAssets(), loadPreferences(), openAppLibrary()]);
     useLaunch.setState({ status: 'ready' }, true);
   } catch (error) {
     useLaunch.setState({ status: 'failed', error }, true);
