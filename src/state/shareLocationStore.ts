@@ -1,4 +1,4 @@
-import { t } from 'i18next';
+import { getI18n } from 'react-i18next';
 import { create } from 'zustand';
 
 import { placeShareText } from '@core/coordinates/coordinateText';
@@ -36,6 +36,7 @@ export async function shareMyLocation(): Promise<void> {
   const fix = await locateOrExplain();
   useShareLocationStore.setState({ finding: false });
   if (!fix) return;
-  const text = placeShareText(t('location:shareTitle'), fix, usePreferences.getState().coordFormat);
+  const title = getI18n().t('location:shareTitle');
+  const text = placeShareText(title, fix, usePreferences.getState().coordFormat);
   if ((await attempt(() => sendText(text))) === 'copied') showNotice('location:copied');
 }

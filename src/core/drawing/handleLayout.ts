@@ -22,6 +22,8 @@ export interface ShapeHandle extends VertexAddress, ViewPoint {
 }
 
 export interface HandleLayout {
+  /** The view that the handles' positions belong to. */
+  viewport: Viewport;
   /** Midpoints first, so that vertices lie on top. */
   handles: ShapeHandle[];
   /** Whether some vertices in view have no handle until the map is zoomed in. */
@@ -141,7 +143,7 @@ export function layOutHandles(
     corners = [...keepAtMost(spaced.slice(first.length), MAX_HANDLES - first.length), ...first];
   }
   const midpoints = keepAtMost(sampleAddresses(edges).flatMap(toMidpointHandle), MAX_HANDLES / 2);
-  return { handles: [...midpoints, ...corners], thinned };
+  return { viewport, handles: [...midpoints, ...corners], thinned };
 }
 
 /** Touch areas overlap, so a touch belongs to the nearest handle rather than the topmost. */

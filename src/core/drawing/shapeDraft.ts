@@ -122,3 +122,9 @@ export function planTap(
   if (purpose.mode === 'reshape') return null;
   return planInsert(geometry, { part: 0, index: countVertices(geometry[0]!.run) }, place);
 }
+
+/** A measurement is not meant to be kept. A searched place counts although nothing was drawn. */
+export function hasUnsavedWork({ purpose, geometry, done }: ShapeDraft): boolean {
+  if (purpose.mode === 'reshape') return done.length > 0;
+  return purpose.mode === 'create' && countVertices(geometry[0]!.run) > 0;
+}

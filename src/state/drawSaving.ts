@@ -1,0 +1,53 @@
+import { contentOfDraft } from '@core/drawing/draftSketch';
+import { countMissingVertices, hasUnsavedWork, type ShapeDraft } from '@core/drawing/shapeDraft';
+import type { FeatureRef } from '@core/model/feature';
+import type { GeoFile } from '@core/model/library';
+import { clearDraftRows } from '@data/drawing/draftRows';
+import { openAppLibrary } from '@data/library/appLibrary';
+import { addFeature, updateFeature } from '@data/library/featureActions';
+import { showFile } from '@data/library/fileActions';
+import { findFile } from '@data/library/fileRows';
+
+import { closeDraft, useDrawStore } from './drawStore';
+import { attempt, showError, showNotice } from './noticeStore';
+
+export function resumeEditing(): void {
+  useDrawStore.setState({ stage: 'editing' });
+}
+
+/** Only the geometry is written, so other changes to the feature since it was opened remain. */
+async function saveGeometry(draft: ShapeDraft, ref: FeatureRef, name: string): Promise<void> {
+  const library = await openAppLibrary();
+  const file = await findFile(library.db, ref.fileId);
+  if (!file) return useDrawStore.setState({ stage: 'naming' });
+  await updateFeature(library, ref, { geometry: draft.geometry }, contentOfDraft(draft, name));
+  await closeDraft();
+  showNotice('drawing:shapeSaved');
+  if (!file.visible) await attempt(() => showFile(library, file.id, true));
+}
+
+/** A new shape, or one whose file is gone, goes on to ask for a name and a file. */
+export async function finishDrawing(): Promise<void> {
+  const { draft, stage } = useDrawStore.getState();
+  if (!draft || stage !== 'editing' || countMissingVertices(draft) > 0) return;
+  if (!hasUnsavedWork(draft)) return closeDraft();
+  if (draft.purpose.mode !== 'reshape') return useDrawStore.setState({ stage: 'naming' });
+  useDrawStore.setState({ stage: 'saving' });
+  try {
+    await saveGeometry(draft, draft.purpose.ref, draft.purpose.content.name);
+  } catch (error) {
+    resumeEditing();
+    showError(error);
+  }
+}
+
+/** If this throws, nothing was saved and the draft is still open. */
+export async function saveDraftTo(file: Pick<GeoFile, 'id' | 'name'>, name: string): Promise<void> {
+  const { draft } = useDrawStore.getState();
+  if (!draft) return;
+  const library = await openAppLibrary();
+  await showFile(library, file.id, true);
+  await addFeature(library, file.id, contentOfDraft(draft, name), clearDraftRows);
+  await closeDraft();
+  showNotice('drawing:savedTo', { values: { file: file.name } });
+}
