@@ -1,23 +1,10 @@
-import { File, FileMode } from 'expo-file-system';
+import { File } from 'expo-file-system';
 
+import { sourceOfFile } from '../blobs/fileBytes';
 import type { TemporaryFile } from './pickerTypes';
 
 export async function openTemporaryFile(uri: string): Promise<TemporaryFile> {
-  const file = new File(uri);
-  const handle = file.open(FileMode.ReadOnly);
-  return {
-    source: {
-      size: file.size,
-      async read(offset, length) {
-        handle.offset = offset;
-        return handle.readBytes(length);
-      },
-    },
-    discard() {
-      handle.close();
-      discardTemporaryFile(uri);
-    },
-  };
+  return { source: sourceOfFile(new File(uri)), discard: () => discardTemporaryFile(uri) };
 }
 
 export function discardTemporaryFile(uri: string): void {

@@ -1,7 +1,8 @@
-import { Directory, File, FileMode } from 'expo-file-system';
+import { Directory, File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
+import { fillFile } from '../blobs/fileBytes';
 import { createScratchFolder } from '../pickers/scratchFolder';
 import type { Delivery, Destination, OutgoingFile } from './sharingTypes';
 
@@ -14,12 +15,7 @@ async function writeToCache({ name, bytes }: OutgoingFile): Promise<File> {
   const file = new File(folder, name);
   try {
     file.create();
-    const handle = file.open(FileMode.WriteOnly);
-    try {
-      for await (const chunk of bytes) handle.writeBytes(chunk);
-    } finally {
-      handle.close();
-    }
+    await fillFile(file, bytes);
     return file;
   } catch (error) {
     folder.delete();
