@@ -18,6 +18,13 @@ export const hashSchema = z.string().regex(/^[0-9a-f]{64}$/);
  */
 export const anchorSchema = z.string().regex(/^\d{1,15}\.[\w-]{1,64}$/);
 
+/** A download makes it an archive path, so it may not lead out of the archive. */
+const partPathSchema = z
+  .string()
+  .min(1)
+  .max(MAX_PATH_LENGTH)
+  .refine((path) => !/^[\\/]|(^|[\\/])\.\.([\\/]|$)/.test(path));
+
 const manifestFields = z.object({
   version: z.int().positive().default(MANIFEST_VERSION),
   /** Minted at random by the writer. Sending it again repeats the first answer. */
@@ -27,7 +34,7 @@ const manifestFields = z.object({
   format: z.enum(['folder', 'kml', 'kmz', 'gpx', 'icon']),
   deleted: z.boolean(),
   /** Hashes by archive path. Folders and tombstones have none, and an icon has one. */
-  parts: z.record(z.string().min(1).max(MAX_PATH_LENGTH), hashSchema),
+  parts: z.record(partPathSchema, hashSchema),
 });
 
 export const manifestSchema = manifestFields.refine(

@@ -4,6 +4,9 @@ import { hashSchema, keySchema } from './manifest';
 
 export const CODE_DIGITS = 8;
 
+/** The mail's link leads to `<scheme>://sign-in?token=`. */
+export const APP_LINK_SCHEME = 'kmlgpx';
+
 const MAX_EMAIL_LENGTH = 254;
 
 export const emailSchema = z
@@ -13,7 +16,7 @@ export const emailSchema = z
   .max(MAX_EMAIL_LENGTH)
   .pipe(z.email({ pattern: z.regexes.html5Email }));
 
-/** The mail prints the code in two groups, so spaces are dropped. */
+/** Spaces that were typed or pasted with it are dropped. */
 export const codeSchema = z
   .string()
   .transform((text) => text.replace(/\s/g, ''))
@@ -21,12 +24,14 @@ export const codeSchema = z
 
 const secretSchema = z.string().min(1).max(256);
 
+export const signInLanguageSchema = z.enum(['en', 'es', 'lt', 'pl']);
+
 export const signInRequestSchema = z.object({
   email: emailSchema,
   /** The hex SHA-256 of the secret's UTF-8 bytes. */
   challenge: hashSchema,
   /** Of the mail and of the page that its link opens. */
-  language: z.enum(['en', 'es', 'lt', 'pl']).default('en'),
+  language: signInLanguageSchema.default('en'),
 });
 
 export const redemptionSchema = z.union([
@@ -43,6 +48,7 @@ export const sessionGrantSchema = z.object({
 
 export const accountUsageSchema = z.object({ usedBytes: z.int(), quotaBytes: z.int() });
 
+export type SignInLanguage = z.infer<typeof signInLanguageSchema>;
 export type SignInRequest = z.input<typeof signInRequestSchema>;
 export type Redemption = z.input<typeof redemptionSchema>;
 export type SessionGrant = z.infer<typeof sessionGrantSchema>;

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 export const MAX_QUERY_LENGTH = 200;
+export const MAX_ADDRESS_MATCHES = 10;
 
 /** `GET /geocode?q=`. It needs no sign-in, and the query is all that is sent. */
 export const geocodeQuerySchema = z.object({ q: z.string().trim().min(1).max(MAX_QUERY_LENGTH) });
