@@ -15,6 +15,7 @@ const esModules = [
   'flatbush',
   'flatqueue',
   'htmlparser2',
+  'image-meta',
   'p-limit',
   'yocto-queue',
 ];
