@@ -90,7 +90,8 @@ export function placeWaypoint(place: LonLat, elevationM: number | null = null): 
 }
 
 export async function placeWaypointAtFix(): Promise<void> {
-  const shapeNow = (): ShapeDraft['geometry'] | undefined => useDrawStore.getState().draft?.geometry;
+  const shapeNow = (): ShapeDraft['geometry'] | undefined =>
+    useDrawStore.getState().draft?.geometry;
   const asked = shapeNow();
   const fix = await locateOrExplain();
   // A fix can take many seconds, and the user may have placed it by hand or moved on meanwhile.

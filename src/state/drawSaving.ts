@@ -1,5 +1,11 @@
 import { contentOfDraft } from '@core/drawing/draftSketch';
-import { countMissingVertices, hasUnsavedWork, type ShapeDraft } from '@core/drawing/shapeDraft';
+import {
+  countMissingVertices,
+  hasUnsavedWork,
+  nameOfDraft,
+  withName,
+  type ShapeDraft,
+} from '@core/drawing/shapeDraft';
 import type { FeatureRef } from '@core/model/feature';
 import type { GeoFile } from '@core/model/library';
 import { clearDraftRows } from '@data/drawing/draftRows';
@@ -15,12 +21,21 @@ export function resumeEditing(): void {
   useDrawStore.setState({ stage: 'editing' });
 }
 
+export function nameDraft(name: string): void {
+  useDrawStore.setState(({ draft }) => ({ draft: draft && withName(draft, name) }));
+}
+
 /** Only the geometry is written, so other changes to the feature since it was opened remain. */
-async function saveGeometry(draft: ShapeDraft, ref: FeatureRef, name: string): Promise<void> {
+async function saveGeometry(draft: ShapeDraft, ref: FeatureRef): Promise<void> {
   const library = await openAppLibrary();
   const file = await findFile(library.db, ref.fileId);
   if (!file) return useDrawStore.setState({ stage: 'naming' });
-  await updateFeature(library, ref, { geometry: draft.geometry }, contentOfDraft(draft, name));
+  await updateFeature(
+    library,
+    ref,
+    { geometry: draft.geometry },
+    contentOfDraft(draft, nameOfDraft(draft)),
+  );
   await closeDraft();
   showNotice('drawing:shapeSaved');
   if (!file.visible) await attempt(() => showFile(library, file.id, true));
@@ -34,20 +49,24 @@ export async function finishDrawing(): Promise<void> {
   if (draft.purpose.mode !== 'reshape') return useDrawStore.setState({ stage: 'naming' });
   useDrawStore.setState({ stage: 'saving' });
   try {
-    await saveGeometry(draft, draft.purpose.ref, draft.purpose.content.name);
+    await saveGeometry(draft, draft.purpose.ref);
   } catch (error) {
     resumeEditing();
     showError(error);
   }
 }
 
-/** If this throws, nothing was saved and the draft is still open. */
-export async function saveDraftTo(file: Pick<GeoFile, 'id' | 'name'>, name: string): Promise<void> {
+/** `plainName` stands in for an empty name. If this throws, nothing was saved and the draft is still open. */
+export async function saveDraftTo(
+  file: Pick<GeoFile, 'id' | 'name'>,
+  plainName: string,
+): Promise<void> {
   const { draft } = useDrawStore.getState();
   if (!draft) return;
   const library = await openAppLibrary();
   await showFile(library, file.id, true);
-  await addFeature(library, file.id, contentOfDraft(draft, name), clearDraftRows);
+  const content = contentOfDraft(draft, nameOfDraft(draft).trim() || plainName);
+  await addFeature(library, file.id, content, clearDraftRows);
   await closeDraft();
   showNotice('drawing:savedTo', { values: { file: file.name } });
 }

@@ -40,7 +40,12 @@ interface DrawState {
 }
 
 const TOOL_ID = 'drawing';
-const KIND_OF_TOOL = { waypoint: 'point', line: 'line', polygon: 'polygon', measure: 'line' } as const;
+const KIND_OF_TOOL = {
+  waypoint: 'point',
+  line: 'line',
+  polygon: 'polygon',
+  measure: 'line',
+} as const;
 
 const IDLE: DrawState = {
   draft: null,
@@ -157,13 +162,13 @@ async function begin(wanted: ShapeDraft, stage: DrawState['stage'] = 'editing'):
 
 export async function startDrawing(tool: DrawingTool): Promise<void> {
   const shape = emptyShape(KIND_OF_TOOL[tool]);
-  await begin(openDraft(tool === 'measure' ? { mode: tool } : { mode: 'create', suggestedName: '' }, shape));
+  await begin(openDraft(tool === 'measure' ? { mode: tool } : { mode: 'create', name: '' }, shape));
 }
 
 /** Opens the save dialog for a waypoint at this place. */
-export async function saveWaypointAt({ lon, lat }: LonLat, suggestedName = ''): Promise<void> {
+export async function saveWaypointAt({ lon, lat }: LonLat, name = ''): Promise<void> {
   const shape = [partFromTuples('point', [[lon, lat]])];
-  await begin(openDraft({ mode: 'create', suggestedName }, shape), 'naming');
+  await begin(openDraft({ mode: 'create', name }, shape), 'naming');
 }
 
 /** The caller shows the map afterwards. Throws if the feature is gone or read-only. */

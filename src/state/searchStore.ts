@@ -76,9 +76,13 @@ export async function searchAddresses(): Promise<void> {
 
   const pending: AddressSearch = { status: 'loading' };
   useSearchStore.setState({ addresses: pending });
-  const outcome = await geocode(query.slice(0, MAX_QUERY_LENGTH), serverUrl).then<AddressSearch, AddressSearch>(
+  const outcome = await geocode(query.slice(0, MAX_QUERY_LENGTH), serverUrl).then<
+    AddressSearch,
+    AddressSearch
+  >(
     (answer) => ({ status: 'answered', ...answer }),
     () => ({ status: 'unreachable' }),
   );
-  if (useSearchStore.getState().addresses === pending) useSearchStore.setState({ addresses: outcome });
+  if (useSearchStore.getState().addresses === pending)
+    useSearchStore.setState({ addresses: outcome });
 }

@@ -28,8 +28,7 @@ import { applyEdit, planInsert, planMove, planRemove, type VertexAddress } from 
 
 const FIRST = { part: 0, index: 0 };
 
-const create = (kind: FeatureKind) =>
-  openDraft({ mode: 'create', suggestedName: '' }, emptyShape(kind));
+const create = (kind: FeatureKind) => openDraft({ mode: 'create', name: '' }, emptyShape(kind));
 
 function reshape(geometry: Geometry): ShapeDraft {
   const content = { name: '', description: '', color: '', iconId: null, meta: {}, photos: [] };

@@ -20,7 +20,7 @@ import {
 export const FEWEST_VERTICES: Record<FeatureKind, number> = { point: 1, line: 2, polygon: 3 };
 
 export type DraftPurpose =
-  | { mode: 'create'; suggestedName: string }
+  | { mode: 'create'; name: string }
   | { mode: 'measure' }
   /** `content` lets the feature be made again if a backup removes it meanwhile. */
   | { mode: 'reshape'; ref: FeatureRef; content: Omit<FeatureContent, 'geometry'> };
@@ -127,4 +127,20 @@ export function planTap(
 export function hasUnsavedWork({ purpose, geometry, done }: ShapeDraft): boolean {
   if (purpose.mode === 'reshape') return done.length > 0;
   return purpose.mode === 'create' && countVertices(geometry[0]!.run) > 0;
+}
+
+export function nameOfDraft({ purpose }: ShapeDraft): string {
+  if (purpose.mode === 'measure') return '';
+  return purpose.mode === 'create' ? purpose.name : purpose.content.name;
+}
+
+export function withName(draft: ShapeDraft, name: string): ShapeDraft {
+  const { purpose } = draft;
+  return {
+    ...draft,
+    purpose:
+      purpose.mode === 'reshape'
+        ? { ...purpose, content: { ...purpose.content, name } }
+        : { mode: 'create', name },
+  };
 }

@@ -8,7 +8,8 @@ export function centreOfShape(geometry: Geometry): LonLat {
   const kind = kindOfGeometry(geometry);
   const part = geometry.find((candidate) => candidate.kind === kind)!;
   const extent = kind === 'polygon' && extentOfGeometry([part]);
-  if (extent) return { lon: wrapLongitude((extent[0] + extent[2]) / 2), lat: (extent[1] + extent[3]) / 2 };
+  if (extent)
+    return { lon: wrapLongitude((extent[0] + extent[2]) / 2), lat: (extent[1] + extent[3]) / 2 };
   const { lon, lat } = readVertex(part.run, Math.floor(countVertices(part.run) / 2));
   return { lon, lat };
 }

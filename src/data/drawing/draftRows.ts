@@ -16,7 +16,7 @@ export async function writeDraftRows(
   { purpose, original, done, undone }: ShapeDraft,
   stored: ShapeDraft | null,
 ): Promise<void> {
-  if (stored?.original !== original) {
+  if (stored?.original !== original || stored.purpose !== purpose) {
     await tx.run('REPLACE INTO draft_shape VALUES (1, ?, ?)', [
       JSON.stringify(purpose),
       packGeometries([original]).bytes,

@@ -13,7 +13,15 @@ import { touchAreaAt } from './VertexHandle';
 const BAND_DP = 3;
 
 /** `reachDp` cuts a band off beyond the screen: its far end may be a million dp away. */
-function Band({ from, to, reachDp }: { from: ViewPoint; to: ViewPoint; reachDp: number }): ReactElement {
+function Band({
+  from,
+  to,
+  reachDp,
+}: {
+  from: ViewPoint;
+  to: ViewPoint;
+  reachDp: number;
+}): ReactElement {
   const width = Math.min(reachDp, Math.hypot(to.x - from.x, to.y - from.y));
   const rotate = `${Math.atan2(to.y - from.y, to.x - from.x)}rad`;
   const place = { left: from.x, top: from.y - BAND_DP / 2, width, transform: [{ rotate }] };
@@ -32,7 +40,12 @@ export function DragPreview({ viewport }: { viewport: Viewport }): ReactElement 
       {neighboursOf(geometry, drag).map(
         (neighbour, side) =>
           neighbour && (
-            <Band key={side} from={at} to={viewPointBeside(viewport, at, neighbour)} reachDp={reachDp} />
+            <Band
+              key={side}
+              from={at}
+              to={viewPointBeside(viewport, at, neighbour)}
+              reachDp={reachDp}
+            />
           ),
       )}
       <View style={touchAreaAt(at)}>

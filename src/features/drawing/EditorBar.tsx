@@ -23,7 +23,12 @@ export function EditorBar({ draft }: { draft: ShapeDraft }): ReactElement {
     <View style={styles.bar}>
       <View style={styles.tools}>
         <IconAction icon="undo" label={t('undo')} disabled={isUntouched} onPress={undoStep} />
-        <IconAction icon="redo" label={t('redo')} disabled={draft.undone.length === 0} onPress={redoStep} />
+        <IconAction
+          icon="redo"
+          label={t('redo')}
+          disabled={draft.undone.length === 0}
+          onPress={redoStep}
+        />
         {!isWaypoint(draft.geometry) && (
           <IconAction
             icon="trash-can-outline"
@@ -34,7 +39,12 @@ export function EditorBar({ draft }: { draft: ShapeDraft }): ReactElement {
         )}
       </View>
       {draft.purpose.mode === 'measure' ? (
-        <ActionButton mode="contained-tonal" label={t('clear')} disabled={isUntouched} onPress={clearMeasurement} />
+        <ActionButton
+          mode="contained-tonal"
+          label={t('clear')}
+          disabled={isUntouched}
+          onPress={clearMeasurement}
+        />
       ) : (
         <ActionButton
           mode="contained"

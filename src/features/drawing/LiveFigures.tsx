@@ -11,7 +11,15 @@ import { useDrawStore } from '@state/drawStore';
 import { useFormatters } from '@state/useFormatters';
 import { spacing, useAppTheme } from '@ui/theme';
 
-function Figure({ label, value, long }: { label: string; value: string; long?: boolean }): ReactElement {
+function Figure({
+  label,
+  value,
+  long,
+}: {
+  label: string;
+  value: string;
+  long?: boolean;
+}): ReactElement {
   const { colors } = useAppTheme();
   return (
     <View accessible role="group" aria-label={`${label} ${value}`} style={styles.figure}>

@@ -33,7 +33,9 @@ export const VertexHandle = memo(function VertexHandle({
         accessible
         role="button"
         aria-label={
-          isVertex ? t('vertex', { number: handle.index + 1 }) : t('midpoint', { number: handle.index })
+          isVertex
+            ? t('vertex', { number: handle.index + 1 })
+            : t('midpoint', { number: handle.index })
         }
         accessibilityActions={[{ name: 'activate' }]}
         onAccessibilityAction={() => pressHandle(handle)}

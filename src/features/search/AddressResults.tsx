@@ -45,13 +45,28 @@ function StatusRow({ status }: Pick<AddressSearch, 'status'>): ReactElement {
   }
   if (status === 'noServer') {
     return (
-      <ListRow icon="server-off" label={t('needsServer')} description={t('setServer')} onPress={() => router.push('/backup')} />
+      <ListRow
+        icon="server-off"
+        label={t('needsServer')}
+        description={t('setServer')}
+        onPress={() => router.push('/backup')}
+      />
     );
   }
   return status === 'unreachable' || !online ? (
-    <ListRow icon="cloud-off-outline" label={t('needsConnection')} description={t('retry')} onPress={searchAddresses} />
+    <ListRow
+      icon="cloud-off-outline"
+      label={t('needsConnection')}
+      description={t('retry')}
+      onPress={searchAddresses}
+    />
   ) : (
-    <ListRow icon="magnify" label={t('lookUp')} description={t('lookUpNote')} onPress={searchAddresses} />
+    <ListRow
+      icon="magnify"
+      label={t('lookUp')}
+      description={t('lookUpNote')}
+      onPress={searchAddresses}
+    />
   );
 }
 

@@ -32,7 +32,14 @@ export function FoundPlaceCard(): ReactElement | null {
       onClose={dismissFoundPlace}
     >
       <View style={styles.actions}>
-        {feature && <ActionButton mode="contained" label={t('openDetails')} onPress={() => openDetails(feature)} style={styles.button} />}
+        {feature && (
+          <ActionButton
+            mode="contained"
+            label={t('openDetails')}
+            onPress={() => openDetails(feature)}
+            style={styles.button}
+          />
+        )}
         <ActionButton
           mode={feature ? 'contained-tonal' : 'contained'}
           icon="map-marker-plus-outline"

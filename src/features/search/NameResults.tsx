@@ -47,7 +47,11 @@ export function NameResults(): ReactElement | null {
             />
           ))}
           {isFolded && (
-            <ListRow icon="chevron-down" label={t('showMore')} onPress={() => setUnfoldedQuery(query)} />
+            <ListRow
+              icon="chevron-down"
+              label={t('showMore')}
+              onPress={() => setUnfoldedQuery(query)}
+            />
           )}
         </RowGroup>
       )}

@@ -39,7 +39,11 @@ export function SearchField({ onSubmit }: { onSubmit: () => void }): ReactElemen
         onSubmitEditing={onSubmit}
         style={[
           styles.input,
-          { color: colors.onSurface, fontFamily: fonts.bodyLarge.fontFamily, fontSize: fonts.bodyLarge.fontSize },
+          {
+            color: colors.onSurface,
+            fontFamily: fonts.bodyLarge.fontFamily,
+            fontSize: fonts.bodyLarge.fontSize,
+          },
         ]}
       />
       {hasQuery && <IconAction icon="close" label={t('search:clear')} onPress={clear} />}
@@ -56,5 +60,11 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radius.pill,
   },
-  input: { flex: 1, minWidth: 0, minHeight: TOUCH_TARGET_DP, outlineStyle: 'solid', outlineWidth: 0 },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: TOUCH_TARGET_DP,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
 });

@@ -29,7 +29,12 @@ function Results(): ReactElement {
     <ScrollView contentContainerStyle={styles.results} keyboardShouldPersistTaps="handled">
       {reading.kind === 'place' && (
         <RowGroup>
-          <ListRow icon="crosshairs" label={t('goTo')} description={format.coordinates(reading.place)} onPress={submit} />
+          <ListRow
+            icon="crosshairs"
+            label={t('goTo')}
+            description={format.coordinates(reading.place)}
+            onPress={submit}
+          />
         </RowGroup>
       )}
       {reading.kind === 'invalid' && (
@@ -53,7 +58,15 @@ export function SearchScreen(): ReactElement {
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
       <SafeAreaView style={styles.column}>
         <SearchField onSubmit={submit} />
-        {hasQuery ? <Results /> : <EmptyState icon="map-search-outline" title={t('intro.title')} message={t('intro.body')} />}
+        {hasQuery ? (
+          <Results />
+        ) : (
+          <EmptyState
+            icon="map-search-outline"
+            title={t('intro.title')}
+            message={t('intro.body')}
+          />
+        )}
       </SafeAreaView>
     </KeyboardAvoidingView>
   );
