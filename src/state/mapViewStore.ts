@@ -4,7 +4,6 @@ import type { FeatureRef } from '@core/model/feature';
 import type { Extent, LonLat } from '@core/model/geometry';
 import type { Sketch } from '@core/scene/sceneTypes';
 import type { Viewport } from '@core/scene/viewport';
-import type { TileLayer } from '@core/tiles/tileLayer';
 
 /** While a tool is set, taps go to it and open no feature, and the rail's "+" is hidden. */
 export interface MapTool {
@@ -18,7 +17,7 @@ export interface MapTool {
 export type MapDestination =
   | { kind: 'position'; position: LonLat; zoom?: number }
   | { kind: 'extent'; extent: Extent }
-  | { kind: 'file'; fileId: string }
+  | { kind: 'files'; fileIds: readonly string[] }
   | { kind: 'feature'; feature: FeatureRef };
 
 interface MapViewState {
@@ -30,7 +29,6 @@ interface MapViewState {
   selected: FeatureRef | null;
   tool: MapTool | null;
   sketches: Record<string, readonly Sketch[]>;
-  tileLayers: Record<string, readonly TileLayer[]>;
 
   /** Without a zoom, the map zooms in to street level unless it is closer already. */
   centreOn: (position: LonLat, zoom?: number) => void;
@@ -45,8 +43,6 @@ interface MapViewState {
   release: (toolId: string) => void;
   /** Replaces the owner's temporary shapes and markers, which draw above all features. */
   setSketches: (owner: string, sketches: readonly Sketch[]) => void;
-  /** Replaces the owner's layers. Offline tiles draw above the base map, and WMS above both. */
-  setTileLayers: (owner: string, layers: readonly TileLayer[]) => void;
   reportViewport: (viewport: Viewport, settled: boolean) => void;
 }
 
@@ -57,19 +53,16 @@ export const useMapViewStore = create<MapViewState>()((set) => ({
   selected: null,
   tool: null,
   sketches: {},
-  tileLayers: {},
 
   centreOn: (position, zoom) => set({ destination: { kind: 'position', position, zoom } }),
   fitExtent: (extent) => set({ destination: { kind: 'extent', extent } }),
-  fitFile: (fileId) => set({ destination: { kind: 'file', fileId } }),
+  fitFile: (fileId) => set({ destination: { kind: 'files', fileIds: [fileId] } }),
   fitFeature: (feature) => set({ destination: { kind: 'feature', feature }, selected: feature }),
   select: (selected) => set({ selected }),
   takeOver: (tool) => set({ tool, selected: null }),
   release: (toolId) => set((state) => (state.tool?.id === toolId ? { tool: null } : state)),
   setSketches: (owner, sketches) =>
     set((state) => ({ sketches: { ...state.sketches, [owner]: sketches } })),
-  setTileLayers: (owner, layers) =>
-    set((state) => ({ tileLayers: { ...state.tileLayers, [owner]: layers } })),
   reportViewport: (viewport, settled) =>
     set(settled ? { viewport, settledViewport: viewport } : { viewport }),
 }));

@@ -1,13 +1,6 @@
+import { wrapLongitude } from '../geometry/longitude';
 import type { Extent } from '../model/geometry';
-import {
-  latOfWorldY,
-  lonNear,
-  lonOfWorldX,
-  worldDp,
-  worldX,
-  worldY,
-  type Viewport,
-} from './viewport';
+import { latOfWorldY, lonOfWorldX, worldDp, worldX, worldY, type Viewport } from './viewport';
 
 /** A rectangle in world units, by its centre and half its size, so that it can wrap round. */
 export interface WorldBox {
@@ -37,7 +30,7 @@ export function boxOfView({ center, zoom, width, height }: Viewport, marginDp = 
 }
 
 export function extentOfBox({ x, y, halfWidth, halfHeight }: WorldBox): Extent {
-  const west = lonNear(lonOfWorldX(x - halfWidth));
+  const west = wrapLongitude(lonOfWorldX(x - halfWidth));
   return [west, latOfWorldY(y + halfHeight), west + 720 * halfWidth, latOfWorldY(y - halfHeight)];
 }
 

@@ -1,3 +1,4 @@
+import { wrapLongitude } from '../geometry/longitude';
 import type { LonLat } from '../model/geometry';
 import { boxesMeet, boxOfView, offsetX } from './box';
 import type { Spot } from './clusters';
@@ -9,7 +10,7 @@ import { keyOfPiece, type Piece, type Subject } from './piece';
 import type { SceneIndex } from './sceneIndex';
 import type { MapScene, SceneCluster, SceneMarker } from './sceneTypes';
 import { drawShapes, type DrawnShape } from './shapes';
-import { latOfWorldY, lonNear, lonOfWorldX, worldDp, type Viewport } from './viewport';
+import { latOfWorldY, lonOfWorldX, worldDp, type Viewport } from './viewport';
 
 export interface SceneBudget {
   /** Markers, clusters and shapes together. */
@@ -30,7 +31,7 @@ export interface ComposedScene extends MapScene {
 /** Rounding undoes the projection's noise, so that a marker reports the digits that it was given. */
 function positionOfSpot({ x, y }: Spot): LonLat {
   const round = (degrees: number) => Math.round(degrees * 1e10) / 1e10;
-  return { lon: round(lonNear(lonOfWorldX(x))), lat: round(latOfWorldY(y)) };
+  return { lon: round(wrapLongitude(lonOfWorldX(x))), lat: round(latOfWorldY(y)) };
 }
 
 /** The piece whose marker stands at the spot. A track's tiny segments share one. Null for a cluster. */

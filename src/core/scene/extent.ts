@@ -1,7 +1,9 @@
-import { STRIDE, type Extent, type Geometry, type LonLat, type VertexRun } from '../model/geometry';
+import { wrapLongitude } from '../geometry/longitude';
+import type { Extent, Geometry } from '../model/geometry';
+import { extentOfBox } from './box';
+import { traceRun } from './trace';
 import {
   latOfWorldY,
-  lonNear,
   lonOfWorldX,
   TILE_DP,
   worldDp,
@@ -23,28 +25,6 @@ export interface ViewInsets {
 export const PLACE_ZOOM = 16;
 const MAX_FIT_ZOOM = 18;
 const MIN_FIT_DP = 64;
-
-/** Each step between vertices goes the short way round. Null if no vertex is a finite position. */
-function extentOfRun({ xyz }: VertexRun): Extent | null {
-  let west = Infinity;
-  let south = Infinity;
-  let east = -Infinity;
-  let north = -Infinity;
-  let previous = 0;
-  for (let at = 0; at < xyz.length; at += STRIDE) {
-    const lon = lonNear(xyz[at]!, previous);
-    const lat = xyz[at + 1]!;
-    if (!Number.isFinite(lon + lat)) continue;
-    previous = lon;
-    if (lon < west) west = lon;
-    if (lon > east) east = lon;
-    if (lat < south) south = lat;
-    if (lat > north) north = lat;
-  }
-  if (west > east) return null;
-  const shift = lonNear(west) - west;
-  return [west + shift, south, Math.min(east, west + 360) + shift, north];
-}
 
 /** The narrowest extent that holds them all, across the 180th meridian if that is shorter. */
 export function joinExtents(extents: readonly (Extent | null)[]): Extent | null {
@@ -70,12 +50,10 @@ export function joinExtents(extents: readonly (Extent | null)[]): Extent | null 
   return widestGap > 0 ? [west, south, east, north] : [-180, south, 180, north];
 }
 
+/** Each step between vertices goes the short way round. Null if no vertex is a position. */
 export function extentOfGeometry(geometry: Geometry): Extent | null {
-  return joinExtents(geometry.map((part) => extentOfRun(part.run)));
-}
-
-export function extentOfPosition({ lon, lat }: LonLat): Extent {
-  return [lon, lat, lon, lat];
+  const traces = geometry.map(({ run, kind }) => traceRun(run, kind === 'polygon'));
+  return joinExtents(traces.map((trace) => trace && extentOfBox(trace)));
 }
 
 /** The camera that shows the extent in the part of the map that the insets leave free. */
@@ -83,7 +61,7 @@ export function cameraForExtent(
   [west, south, east, north]: Extent,
   { width, height }: ViewSize,
   { top, right, bottom, left }: ViewInsets,
-  maxZoom = west === east && south === north ? PLACE_ZOOM : MAX_FIT_ZOOM,
+  maxZoom = east - west + north - south < 1e-9 ? PLACE_ZOOM : MAX_FIT_ZOOM,
 ): MapCamera {
   const scale = Math.min(
     Math.max(MIN_FIT_DP, width - left - right) / (worldX(east) - worldX(west)),
@@ -92,5 +70,5 @@ export function cameraForExtent(
   const zoom = Math.max(0, Math.min(maxZoom, Math.log2(scale / TILE_DP)));
   const x = worldX((west + east) / 2) + (right - left) / 2 / worldDp(zoom);
   const y = (worldY(south) + worldY(north)) / 2 + (bottom - top) / 2 / worldDp(zoom);
-  return { center: { lon: lonNear(lonOfWorldX(x)), lat: latOfWorldY(y) }, zoom };
+  return { center: { lon: wrapLongitude(lonOfWorldX(x)), lat: latOfWorldY(y) }, zoom };
 }

@@ -11,6 +11,9 @@ const DARK_CASING = '#1F2937B3';
 const LIGHT_CASING = '#FFFFFFFF';
 const LIGHT_LUMA = 170;
 
+/** How much wider than its stroke a casing is. */
+export const CASING_DP = 2.5;
+
 function channel(color: HexColor, at: number): number {
   return parseInt(color.slice(1 + 2 * at, 3 + 2 * at), 16);
 }
@@ -24,10 +27,15 @@ export function solidColor(color: HexColor): HexColor {
 }
 
 /** Whether the colour needs something dark beside or on it to be seen. */
-export function isLightColor(color: HexColor): boolean {
+function isLightColor(color: HexColor): boolean {
   return (
     0.299 * channel(color, 0) + 0.587 * channel(color, 1) + 0.114 * channel(color, 2) > LIGHT_LUMA
   );
+}
+
+/** White or near black, whichever stands out against the colour. */
+export function inkOn(color: HexColor): HexColor {
+  return isLightColor(color) ? solidColor(DARK_CASING) : LIGHT_CASING;
 }
 
 export function paintShape({ kind, subject: { color, dashed, selected } }: Piece): ShapePaint {

@@ -1,3 +1,4 @@
+import { longitudeNear, wrapLongitude } from '../geometry/longitude';
 import type { Extent, LonLat } from '../model/geometry';
 
 /** The map is always north-up and flat. At zoom 0 the world is one 256 dp tile. */
@@ -51,18 +52,12 @@ export function worldDp(zoom: number): number {
   return TILE_DP * 2 ** zoom;
 }
 
-/** The same meridian as `lon`, within 180° of `reference`. The default gives −180 to 180. */
-export function lonNear(lon: number, reference = 0): number {
-  const offset = lon - reference;
-  return Math.abs(offset) <= 180 ? lon : lon - 360 * Math.round(offset / 360);
-}
-
 /** Where a position is on screen, in the copy of the world nearest to the centre. */
 export function toViewPoint(viewport: Viewport, { lon, lat }: LonLat): ViewPoint {
   const { center, zoom, width, height } = viewport;
   const scale = worldDp(zoom);
   return {
-    x: (worldX(lonNear(lon, center.lon)) - worldX(center.lon)) * scale + width / 2,
+    x: (worldX(longitudeNear(lon, center.lon)) - worldX(center.lon)) * scale + width / 2,
     y: (worldY(lat) - worldY(center.lat)) * scale + height / 2,
   };
 }
@@ -72,7 +67,7 @@ export function toLonLat(viewport: Viewport, { x, y }: ViewPoint): LonLat {
   const { center, zoom, width, height } = viewport;
   const scale = worldDp(zoom);
   return {
-    lon: lonNear(lonOfWorldX(worldX(center.lon) + (x - width / 2) / scale)),
+    lon: wrapLongitude(lonOfWorldX(worldX(center.lon) + (x - width / 2) / scale)),
     lat: latOfWorldY(worldY(center.lat) + (y - height / 2) / scale),
   };
 }

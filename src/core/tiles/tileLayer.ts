@@ -11,6 +11,8 @@ export interface UrlTileLayer {
   urlTemplate: string;
   /** Beyond it, tiles are enlarged and not requested. */
   maxZoom: number;
+  /** Where the map keeps the tiles that it fetched, on a platform that has no HTTP cache for them. */
+  cacheDirectory?: string;
 }
 
 export interface WmsTileLayer {

@@ -1,3 +1,5 @@
+import type { ComponentType, ReactElement } from 'react';
+
 import type { LonLat } from '@core/model/geometry';
 import type { MapScene } from '@core/scene/sceneTypes';
 import type { MapCamera, Viewport } from '@core/scene/viewport';
@@ -5,6 +7,8 @@ import type { PlatformMapType, TileLayer } from '@core/tiles/tileLayer';
 
 /** Shared by the phone's map and the browser's. The map fills its parent. */
 export interface MapCanvasProps {
+  /** What a screen reader says of the map. */
+  label: string;
   scene: MapScene;
   /** Null leaves the ground grey beneath the tile layers. */
   platformMap: PlatformMapType | null;
@@ -17,3 +21,17 @@ export interface MapCanvasProps {
   onViewportChange: (viewport: Viewport, settled: boolean) => void;
   onTap?: (position: LonLat) => void;
 }
+
+export interface PinProps {
+  position: LonLat;
+  label: string;
+  /** Higher layers cover lower ones. */
+  layer: number;
+  /** For a face with a name under it. Without this, the face is centred on the position. */
+  overhang?: { heightDp: number; belowDp: number };
+  renderFace: (onChanged?: () => void) => ReactElement;
+}
+
+export type PinComponent = ComponentType<PinProps>;
+
+export const CAMERA_MOVE_MS = 350;

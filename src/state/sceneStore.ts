@@ -1,0 +1,77 @@
+import { create } from 'zustand';
+
+import type { Extent, LonLat } from '@core/model/geometry';
+import { joinExtents } from '@core/scene/extent';
+import type { TapOutcome } from '@core/scene/sceneTap';
+import { EMPTY_SCENE } from '@core/scene/sceneTypes';
+import { SceneStage, type StagedScene } from '@core/scene/stage';
+import { openAppLibrary } from '@data/library/appLibrary';
+
+import { useMapViewStore, type MapDestination } from './mapViewStore';
+import { attempt, showError } from './noticeStore';
+import { SceneFeed, type FeedStatus } from './sceneFeed';
+
+/** While the map moves or a file loads, the scene follows at this interval. */
+const REFRESH_MS = 300;
+
+export const useSceneStore = create<FeedStatus & { scene: StagedScene }>(() => ({
+  scene: { ...EMPTY_SCENE, featureCount: 0 },
+  settled: false,
+  progress: null,
+  fileIds: [],
+  libraryEmpty: false,
+}));
+
+const stage = new SceneStage();
+let refreshTimer: ReturnType<typeof setTimeout> | undefined;
+let starting: Promise<void> | undefined;
+
+function refreshNow(): void {
+  clearTimeout(refreshTimer);
+  refreshTimer = undefined;
+  const { viewport, selected, tool, sketches } = useMapViewStore.getState();
+  if (!viewport) return;
+  useSceneStore.setState({
+    scene: stage.compose(viewport, { selected, hidden: tool?.hiddenFeature, sketches }),
+  });
+}
+
+function refreshSoon(): void {
+  refreshTimer ??= setTimeout(refreshNow, REFRESH_MS);
+}
+
+function takeStatus(status: FeedStatus): void {
+  useSceneStore.setState(status);
+  if (status.settled) refreshNow();
+  else refreshSoon();
+}
+
+/** From the first call on, the scene follows the library, the camera and the tools. */
+export function startScene(): Promise<void> {
+  return (starting ??= attempt(async () => {
+    useMapViewStore.subscribe((view, last) => {
+      const keys = ['settledViewport', 'selected', 'tool', 'sketches'] as const;
+      if (keys.some((key) => view[key] !== last[key])) refreshNow();
+      else if (view.viewport !== last.viewport) refreshSoon();
+    });
+    await new SceneFeed(await openAppLibrary(), stage.features, takeStatus, showError).catchUp();
+  }));
+}
+
+export function judgeTap(position: LonLat): TapOutcome | null {
+  const { viewport } = useMapViewStore.getState();
+  return viewport && stage.tap(viewport, position);
+}
+
+/** Undefined while what the destination names has yet to load, null if it has nothing to show. */
+export function extentOfDestination(
+  destination: Exclude<MapDestination, { kind: 'position' }>,
+): Extent | null | undefined {
+  if (destination.kind === 'extent') return destination.extent;
+  const { settled, fileIds } = useSceneStore.getState();
+  const wanted = destination.kind === 'files' ? destination.fileIds : [destination.feature.fileId];
+  if (!settled || !wanted.every((fileId) => fileIds.includes(fileId))) return undefined;
+  return destination.kind === 'files'
+    ? joinExtents(wanted.map((fileId) => stage.features.extentOfFile(fileId)))
+    : stage.features.extentOfFeature(destination.feature);
+}
