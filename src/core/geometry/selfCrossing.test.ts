@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createPace } from '../async/job';
 import { CancelledError } from '../model/appError';

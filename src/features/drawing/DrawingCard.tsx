@@ -14,7 +14,7 @@ import { useDrawingHint } from './useDrawingHint';
 import { WaypointSources } from './WaypointSources';
 
 function OpenCard({ draft }: { draft: ShapeDraft }): ReactElement {
-  const { t } = useTranslation('drawing');
+  const { t } = useTranslation(['drawing', 'common']);
   const hint = useDrawingHint(draft);
   const crossing = useDrawStore((state) => state.crossing);
   const isNaming = useDrawStore((state) => state.stage === 'naming');
