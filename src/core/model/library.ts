@@ -5,6 +5,12 @@ export type SyncState = 'local' | 'synced' | 'dirty' | 'conflict';
 
 export const MAX_NAME_LENGTH = 80;
 
+export const MIME_TYPES: Record<FileFormat, string> = {
+  kml: 'application/vnd.google-earth.kml+xml',
+  kmz: 'application/vnd.google-earth.kmz',
+  gpx: 'application/gpx+xml',
+};
+
 export interface MetaField {
   key: string;
   label: string;

@@ -4,7 +4,7 @@ import { countBytes, countProgress, type Advance } from '@core/async/progress';
 import { encodeTexts, streamSource, type ByteStream } from '@core/bytes/byteSource';
 import { KML_PART } from '@core/document/partNames';
 import { writeGpx } from '@core/gpx/writeGpx';
-import type { FileFormat } from '@core/model/library';
+import { MIME_TYPES, type FileFormat } from '@core/model/library';
 import { safeFileStem } from '@core/model/names';
 
 import { readDocumentHead } from '../library/documentRows';
@@ -28,12 +28,6 @@ export interface ExportAdvice {
   /** Overlay images, models and other files that came in a KMZ. */
   otherFiles: number;
 }
-
-const MIME_TYPES: Record<FileFormat, string> = {
-  kml: 'application/vnd.google-earth.kml+xml',
-  kmz: 'application/vnd.google-earth.kmz',
-  gpx: 'application/gpx+xml',
-};
 
 export async function adviseExport(library: Library, fileId: string): Promise<ExportAdvice> {
   const { documentId, format } = await requireFile(library.db, fileId);
