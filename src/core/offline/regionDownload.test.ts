@@ -4,7 +4,11 @@ import { createMemoryShelf, pngHeader, regionOf, tileNamesOf } from './testing/m
 import type { TileReply } from './tileReply';
 
 const TILE: TileReply = { status: 200, bytes: pngHeader() };
-const status = (code: number, retryAfter?: string): TileReply => ({ ...TILE, status: code, retryAfter });
+const status = (code: number, retryAfter?: string): TileReply => ({
+  ...TILE,
+  status: code,
+  retryAfter,
+});
 
 /** A download on fake timers, from a server that takes 10 ms over each answer. */
 function setUp(answer: (url: string, turn: number) => TileReply | null = () => TILE) {

@@ -1,8 +1,14 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { removeRegionTiles } from './regionRemoval';
 import { tilesOfArea } from './regionTiles';
-import { createMemoryShelf, pngHeader, regionOf, tileName, tileNamesOf } from './testing/memoryShelf';
+import {
+  createMemoryShelf,
+  pngHeader,
+  regionOf,
+  tileName,
+  tileNamesOf,
+} from './testing/memoryShelf';
 import { findTileUrlProblem, tidyTileUrl } from './tileServerUrl';
 
 describe('the tiles of an area', () => {

@@ -13,7 +13,12 @@ function firstTemplate(xml: string): string | null {
 describe('the layer list', () => {
   it('holds nested layers, which inherit projections, and no headings', () => {
     expect(readCapabilities(FOREST_SERVICE)?.layers).toEqual([
-      { name: 'stands', title: 'Forest stands', group: 'Forest service', mercatorCode: 'EPSG:3857' },
+      {
+        name: 'stands',
+        title: 'Forest stands',
+        group: 'Forest service',
+        mercatorCode: 'EPSG:3857',
+      },
       { name: '007', title: 'Ąžuolynai', group: 'Forest stands', mercatorCode: 'EPSG:3857' },
       { name: 'soil', title: 'Soil types', group: 'Forest service', mercatorCode: null },
     ]);

@@ -26,6 +26,7 @@ export function applyCheck(source: WmsSource, answer: WmsCatalog | WmsProblem): 
   if (typeof answer === 'string') return disableSource(source, answer);
   const chosen = answer.layers.find(({ name }) => name === source.layer);
   if (chosen?.mercatorCode) return applyLayer(source, answer, chosen);
-  if (!answer.layers.some((layer) => layer.mercatorCode)) return disableSource(source, 'noMercator');
+  if (!answer.layers.some((layer) => layer.mercatorCode))
+    return disableSource(source, 'noMercator');
   return disableSource(source, source.layer === null ? null : 'layerGone');
 }

@@ -4,8 +4,8 @@ import { AppError } from '@core/model/appError';
 import type { TrackFix } from '@core/recording/trackSession';
 
 import { watchFixes } from '../location/deviceLocation';
-import { backgroundFeed } from './backgroundFeed';
-import type { RecordingNotice } from './backgroundFeedTypes';
+import { pocketFeed } from './pocketFeed';
+import type { RecordingNotice } from './pocketFeedTypes';
 
 const AWAKE_TAG = 'track-recorder';
 
@@ -26,8 +26,8 @@ export async function startScreenFeed(onFix: (fix: TrackFix) => void): Promise<v
 }
 
 /** The screen's feed stays on beside it, because a started task may deliver nothing. */
-export async function startBackgroundFeed(notice: RecordingNotice): Promise<void> {
-  await backgroundFeed.start(notice);
+export async function startPocketFeed(notice: RecordingNotice): Promise<void> {
+  await pocketFeed.start(notice);
   await keepScreenOn(false);
 }
 
@@ -35,5 +35,5 @@ export async function stopFeeds(): Promise<void> {
   stopWatch?.();
   stopWatch = null;
   await keepScreenOn(false);
-  await backgroundFeed.stop();
+  await pocketFeed.stop();
 }

@@ -1,7 +1,7 @@
-import type { BackgroundFeed } from './backgroundFeedTypes';
+import type { PocketFeed } from './pocketFeedTypes';
 
 /** A browser gives a hidden page no positions, so it records on screen only. */
-export const backgroundFeed: BackgroundFeed = {
+export const pocketFeed: PocketFeed = {
   listen: () => undefined,
   readAccess: async () => 'denied',
   askAccess: async () => false,

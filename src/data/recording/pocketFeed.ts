@@ -3,13 +3,13 @@ import * as TaskManager from 'expo-task-manager';
 import { PermissionsAndroid, Platform } from 'react-native';
 
 import { fixOfLocation } from '../location/deviceLocation';
-import type { BackgroundFeed } from './backgroundFeedTypes';
+import type { PocketFeed } from './pocketFeedTypes';
 
 const TASK = 'track-recorder';
 /** Android 13, from which the recording notice is hidden without permission. */
 const NOTICE_PERMISSION_API = 33;
 
-export const backgroundFeed: BackgroundFeed = {
+export const pocketFeed: PocketFeed = {
   listen(onFixes) {
     // A failed delivery has no locations. The recorder then shows that it lacks a signal.
     TaskManager.defineTask<{ locations?: Location.LocationObject[] } | null>(TASK, ({ data }) =>
@@ -46,6 +46,6 @@ export const backgroundFeed: BackgroundFeed = {
   isRunning: () => Location.hasStartedLocationUpdatesAsync(TASK),
 
   async stop() {
-    if (await backgroundFeed.isRunning()) await Location.stopLocationUpdatesAsync(TASK);
+    if (await pocketFeed.isRunning()) await Location.stopLocationUpdatesAsync(TASK);
   },
 };

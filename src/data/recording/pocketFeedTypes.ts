@@ -9,7 +9,7 @@ export interface RecordingNotice {
 }
 
 /** Fixes that arrive while the app is off screen. */
-export interface BackgroundFeed {
+export interface PocketFeed {
   /** Call it while the bundle loads: Android starts the app without a screen to deliver fixes. */
   listen(onFixes: (fixes: TrackFix[]) => Promise<void>): void;
   /** Never prompts. */
