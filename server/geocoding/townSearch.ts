@@ -5,6 +5,8 @@ import { searchKeyOf } from '../../src/core/model/names';
 
 const GEONAMES_CREDIT = 'Towns © GeoNames, CC BY 4.0';
 const MAX_QUERY_PARTS = 6;
+/** House numbers and postcodes. */
+const NUMBERS = /\S*\d\S*/g;
 
 interface Town extends AddressMatch {
   key: string;
@@ -23,7 +25,11 @@ let gazetteer: Promise<Gazetteer> | undefined;
 /** Finds the towns that a query names, such as "Lodz", "Warsaw, Poland" or "Main St 5, Cork". */
 export async function searchTowns(query: string): Promise<GeocodeAnswer> {
   const { towns, countries } = await (gazetteer ??= loadGazetteer());
-  const parts = query.split(',').map(townKey).filter(Boolean).slice(-MAX_QUERY_PARTS);
+  const parts = query
+    .split(',')
+    .map((part) => townKey(part.replace(NUMBERS, '')))
+    .filter(Boolean)
+    .slice(-MAX_QUERY_PARTS);
   const country = parts.length > 1 ? countries.get(parts.at(-1) ?? '') : undefined;
   // "Paris, TX" and "Atlanta, Georgia" end in a state, so a country only narrows if it matches.
   const inCountry = country ? towns.filter((town) => town.country === country) : [];
@@ -33,17 +39,15 @@ export async function searchTowns(query: string): Promise<GeocodeAnswer> {
   return { results, attribution: GEONAMES_CREDIT };
 }
 
-/** Whole names first, then names that start with the query, then names with a word that does. */
-function rankTowns(towns: Town[], parts: string[]): Town[] {
-  const names = parts.map((part) => part.replace(/\S*\d\S*/g, '').trim()).filter(Boolean);
+/** Whole names first, then names with a word that starts like the query. */
+function rankTowns(towns: Town[], names: string[]): Town[] {
   const [first] = names;
   if (first === undefined) return [];
   const laterWord = ` ${first}`;
   return [
     ...new Set([
       ...names.flatMap((name) => towns.filter(({ key }) => key === name)),
-      ...towns.filter(({ key }) => key.startsWith(first)),
-      ...towns.filter(({ key }) => key.includes(laterWord)),
+      ...towns.filter(({ key }) => key.startsWith(first) || key.includes(laterWord)),
     ]),
   ].slice(0, MAX_ADDRESS_MATCHES);
 }

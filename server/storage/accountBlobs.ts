@@ -18,11 +18,11 @@ export interface Upload {
   declaredHash?: BlobHash;
 }
 
-/** Stages the upload within the limits, and discards it after `use` unless that published it. */
+/** Stages the upload within the limits, and discards it after `work` unless that published it. */
 export async function receiveUpload<T>(
   scope: AccountScope,
   { stream, declaredBytes = 0, declaredHash }: Upload,
-  use: (staged: StagedBlob) => Promise<T>,
+  work: (staged: StagedBlob) => Promise<T>,
 ): Promise<T> {
   const { accountId, limits } = scope;
   const known = declaredHash ? await scope.vault.open(accountId, declaredHash) : null;
@@ -50,7 +50,7 @@ export async function receiveUpload<T>(
   check(declaredBytes, declaredBytes);
   const staged = await scope.vault.stage(metered()).finally(() => countArriving(-receivedBytes));
   try {
-    return await use(staged);
+    return await work(staged);
   } finally {
     await staged.discard();
   }
