@@ -24,3 +24,7 @@ const MESSAGES = {
 export function backupError(reason: keyof typeof MESSAGES): AppError {
   return new AppError(`backup:${reason}`, MESSAGES[reason]);
 }
+
+export function hasCode(error: unknown, ...codes: AppError['code'][]): boolean {
+  return error instanceof AppError && codes.includes(error.code);
+}

@@ -76,10 +76,7 @@ export async function redeemSignIn(
   const { data } = redemptionSchema.safeParse({ ...proof, email, secret });
   if (!data) throw refuseRequest('wrongCode');
   const request = { method: 'POST', url: '/auth/redeem', data };
-  const session = { server, ...(await askServer({ server }, request, sessionGrantSchema)) };
-  await keepBackupSession(session);
-  await dropSignInAttempt();
-  return session;
+  return { server, ...(await askServer({ server }, request, sessionGrantSchema)) };
 }
 
 export async function revokeToken(session: BackupSession): Promise<void> {
