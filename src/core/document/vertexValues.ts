@@ -1,0 +1,87 @@
+import { wrapLongitude } from '../geometry/longitude';
+import type { HexColor } from '../model/feature';
+import { STRIDE, type FeatureKind, type VertexRun } from '../model/geometry';
+import { decodeText } from '../xml/xmlText';
+
+/** For features whose file gives no colour. KML's own default, white, is lost on a map. */
+export const UNSTYLED_COLORS: Record<FeatureKind, HexColor> = {
+  point: '#D9381EFF',
+  line: '#1565C0FF',
+  polygon: '#1565C066',
+};
+
+const ZONELESS_TIME = /T[\d:.]+$/;
+
+/** Takes source text. NaN unless it is one number; a decimal comma will do. */
+export function parseDecimal(raw: string): number {
+  const value = +raw;
+  if (value) return value - value === 0 ? value : NaN;
+  const text = decodeText(raw).replace(',', '.');
+  return text !== '' && Number.isFinite(+text) ? +text : NaN;
+}
+
+/** Takes source text. A time without a zone is UTC, so that all phones read the same. */
+export function parseInstant(raw: string): number {
+  if (raw[raw.length - 1] === 'Z' && raw[10] === 'T') return Date.parse(raw);
+  const text = decodeText(raw).replace(' ', 'T');
+  if (!/^\d{4}(-|$)/.test(text)) return NaN;
+  return Date.parse(ZONELESS_TIME.test(text) ? `${text}Z` : text);
+}
+
+/** The shortest digits that read back as the same number, never with an exponent. */
+export function spellDecimal(value: number): string {
+  const text = String(value);
+  if (!text.includes('e')) return text;
+  const [, sign = '', whole = '', fraction = '', exponent] = /(-?)(\d)\.?(\d*)e(.*)/.exec(text)!;
+  const shift = Number(exponent);
+  return shift < 0
+    ? `${sign}0.${'0'.repeat(-shift - 1)}${whole}${fraction}`
+    : sign + whole + fraction.padEnd(shift, '0');
+}
+
+export function spellInstant(time: number): string {
+  return new Date(time).toISOString().replace('.000Z', 'Z');
+}
+
+/** Gathers vertices of unknown number. */
+export class RunBuilder {
+  count = 0;
+  private xyz: Float64Array;
+  private times: Float64Array | null = null;
+
+  constructor(private capacity: number) {
+    this.xyz = new Float64Array(capacity * STRIDE);
+  }
+
+  /** False if this is no place on Earth, and so is left out. */
+  add(lon: number, lat: number, elevation: number, time: number): boolean {
+    if (!(lat >= -90 && lat <= 90 && lon >= -720 && lon <= 720)) return false;
+    if (this.count === this.capacity) this.grow();
+    const { xyz } = this;
+    const at = this.count * STRIDE;
+    xyz[at] = lon >= -180 && lon <= 180 ? lon : wrapLongitude(lon);
+    xyz[at + 1] = lat;
+    xyz[at + 2] = elevation;
+    // Only NaN differs from itself. A call here would cost more than the rest of the method.
+    if (time === time)
+      (this.times ??= new Float64Array(this.capacity).fill(NaN))[this.count] = time;
+    this.count++;
+    return true;
+  }
+
+  finish(): VertexRun {
+    const { count, xyz, times } = this;
+    if (count === this.capacity) return { xyz, times };
+    return { xyz: xyz.slice(0, count * STRIDE), times: times && times.slice(0, count) };
+  }
+
+  private grow(): void {
+    const { xyz, times } = this;
+    this.capacity = this.capacity * 2 + 1;
+    this.xyz = new Float64Array(this.capacity * STRIDE);
+    this.xyz.set(xyz);
+    if (!times) return;
+    this.times = new Float64Array(this.capacity).fill(NaN, times.length);
+    this.times.set(times);
+  }
+}

@@ -1,0 +1,123 @@
+import { parseDecimal, RunBuilder, spellDecimal } from '../document/vertexValues';
+import { STRIDE, type VertexRun } from '../model/geometry';
+import type { Steps } from '../xml/steps';
+
+const SLICE_LENGTH = 32 * 1024;
+const TUPLE_GAP = /[^,\s](\s+)[^,\s]/g;
+
+export function firstTupleGap(text: string, from = 0): RegExpExecArray | null {
+  TUPLE_GAP.lastIndex = from;
+  return TUPLE_GAP.exec(text);
+}
+
+/** Cuts a long list between tuples. */
+export function sliceList(text: string): string[] {
+  const slices: string[] = [];
+  let at = 0;
+  while (text.length - at > 2 * SLICE_LENGTH) {
+    const gap = firstTupleGap(text, at + SLICE_LENGTH);
+    if (!gap) break;
+    slices.push(text.slice(at, gap.index + 1));
+    at = gap.index + 1 + gap[1]!.length;
+  }
+  slices.push(text.slice(at));
+  return slices;
+}
+
+/** Groups numbers that have no separator between tuples, in the way that keeps vertices closer. */
+function regroup(numbers: string[]): string[] {
+  const stepOf = (size: number): number =>
+    numbers.length % size === 0
+      ? Math.abs(+numbers[size]! - +numbers[0]!) + Math.abs(+numbers[size + 1]! - +numbers[1]!)
+      : Infinity;
+  const size = numbers.length === 3 || stepOf(3) <= stepOf(2) ? 3 : 2;
+  if (numbers.length % size !== 0) return [];
+  return Array.from({ length: numbers.length / size }, (_, index) =>
+    numbers.slice(index * size, (index + 1) * size).join(','),
+  );
+}
+
+/** Each tuple as `lon,lat[,alt]`, in the file's own digits. */
+export function listTuples(text: string): string[] {
+  const words = text.split(/\s+/).join(' ');
+  if (!words.includes(',')) return regroup(words.split(' '));
+  const tuples = words.replace(/ , ?|, /g, ',').split(' ');
+  return tuples.flatMap((tuple) => {
+    const numbers = tuple.replace(/^,|,$/g, '').split(',');
+    if (numbers.length <= 3) return tuple;
+    // Whole numbers alone come from decimal commas. Any reading of those would be a guess.
+    if (numbers.length <= 6 && !tuple.includes('.')) return [];
+    return numbers.length === 4 && tuples.length > 1 ? tuple : regroup(numbers);
+  });
+}
+
+export function addTuple(builder: RunBuilder, numbers: string[], time = NaN): boolean {
+  const lon = parseDecimal(numbers[0] ?? '');
+  const lat = parseDecimal(numbers[1] ?? '');
+  return builder.add(lon, lat, parseDecimal(numbers[2] ?? ''), time);
+}
+
+/**
+ * All the numbers, with null after each tuple. `JSON.parse` is by far the quickest way to digits
+ * on Hermes; where it declines, the list is first brought into shape.
+ */
+function numbersOf(text: string): (number | null)[] {
+  const gap = firstTupleGap(text)?.[1];
+  const json = gap ? text.split(gap).join(',null,') : text;
+  try {
+    const numbers = JSON.parse(`[${json},null]`) as (number | null)[];
+    const size = numbers.indexOf(null) + 1;
+    let at = 0;
+    while (
+      typeof numbers[at] === 'number' &&
+      typeof numbers[at + 1] === 'number' &&
+      typeof numbers[at + size - 2] === 'number' &&
+      numbers[at + size - 1] === null
+    ) {
+      at += size;
+    }
+    if (size <= 4 && at === numbers.length) return numbers;
+  } catch {
+    // Not JSON's way of writing numbers: `+1`, `.5`, `007`, uneven spacing.
+  }
+  return listTuples(text).flatMap((tuple) => {
+    const [lon = '', lat = '', elevation = ''] = tuple.split(',');
+    return [parseDecimal(lon), parseDecimal(lat), parseDecimal(elevation), null];
+  });
+}
+
+/** Reads the text of a `coordinates` element. Tuples that are no place on Earth are left out. */
+export function* readCoordinateList(text: string): Steps<VertexRun> {
+  const slices = sliceList(text);
+  let builder: RunBuilder | undefined;
+  for (let index = 0; index < slices.length; index++) {
+    if (index > 0) yield;
+    builder = addNumbers(numbersOf(slices[index]!), builder);
+  }
+  return builder!.finish();
+}
+
+function addNumbers(numbers: (number | null)[], soFar: RunBuilder | undefined): RunBuilder {
+  const size = numbers[2] === null ? 3 : 4;
+  const builder = soFar ?? new RunBuilder(numbers.length / size);
+  for (let at = 0; at < numbers.length; at += size) {
+    builder.add(numbers[at]!, numbers[at + 1]!, numbers[at + 2] ?? NaN, NaN);
+  }
+  return builder;
+}
+
+/** A vertex's numbers. Those that equal one of `oldNumbers` keep its digits. */
+export function spellVertex(
+  run: VertexRun,
+  index: number,
+  separator: string,
+  oldNumbers: string[] = [],
+): string {
+  const numbers: string[] = [];
+  for (let axis = 0; axis < STRIDE; axis++) {
+    const value = run.xyz[index * STRIDE + axis]!;
+    const old = oldNumbers[axis];
+    if (Number.isFinite(value)) numbers.push(old && +old === value ? old : spellDecimal(value));
+  }
+  return numbers.join(separator);
+}
