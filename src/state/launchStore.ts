@@ -1,7 +1,6 @@
 import { create } from 'zustand';
 
-import { openAppLibrary } from '@data/library/appLibrary';
-
+import { loadLibrary } from './libraryContents';
 import { loadPreferences } from './preferencesStore';
 
 type LaunchState = { status: 'starting' | 'ready' } | { status: 'failed'; error: unknown };
@@ -12,7 +11,7 @@ export const useLaunch = create<LaunchState>(() => ({ status: 'starting' }));
 export async function launch(loadAssets: () => Promise<void>): Promise<void> {
   useLaunch.setState({ status: 'starting' }, true);
   try {
-    await Promise.all([loadAssets(), loadPreferences(), openAppLibrary()]);
+    await Promise.all([loadAssets(), loadPreferences(), loadLibrary()]);
     useLaunch.setState({ status: 'ready' }, true);
   } catch (error) {
     useLaunch.setState({ status: 'failed', error }, true);

@@ -3,7 +3,8 @@ import { AppError } from '@core/model/appError';
 import { i18n } from '.';
 
 // How SQLite, Android, iOS and browsers each word a full disk.
-const DISK_FULL = /SQLITE_FULL|disk is full|ENOSPC|No space left|enough space|QuotaExceeded/i;
+const DISK_FULL =
+  /SQLITE_FULL|disk is full|ENOSPC|No space left|(enough|out of) space|QuotaExceeded/i;
 
 /** A sentence in the user's language for anything that was thrown. */
 export function describeError(error: unknown): string {

@@ -11,6 +11,8 @@ interface Props {
   message?: string;
   /** Buttons, with the main one last. */
   actions: ReactNode;
+  /** Puts the buttons one above another, the main one first: for three or more. */
+  stacked?: boolean;
   onDismiss: () => void;
   /**
    * A form's state belongs in a component inside the dialog, or in uncontrolled fields: props
@@ -20,7 +22,14 @@ interface Props {
 }
 
 /** A modal dialog that stays above the keyboard, shown for as long as it is mounted. */
-export function DialogFrame({ title, message, actions, onDismiss, children }: Props): ReactElement {
+export function DialogFrame({
+  title,
+  message,
+  actions,
+  stacked,
+  onDismiss,
+  children,
+}: Props): ReactElement {
   const { colors } = useAppTheme();
   const marginBottom = useSafeAreaInsets().bottom + spacing.lg;
   return (
@@ -42,7 +51,7 @@ export function DialogFrame({ title, message, actions, onDismiss, children }: Pr
           ) : null}
           {children}
         </ScrollView>
-        <View style={styles.actions}>{actions}</View>
+        <View style={[styles.actions, !stacked && styles.inRow]}>{actions}</View>
       </View>
     </Overlay>
   );
@@ -51,11 +60,6 @@ export function DialogFrame({ title, message, actions, onDismiss, children }: Pr
 const styles = StyleSheet.create({
   dialog: { width: '90%', maxWidth: 440, flexShrink: 1, borderRadius: radius.lg },
   content: { gap: spacing.md, padding: spacing.xl, paddingBottom: spacing.sm },
-  actions: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'flex-end',
-    gap: spacing.sm,
-    padding: spacing.lg,
-  },
+  actions: { gap: spacing.sm, padding: spacing.lg },
+  inRow: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
 });

@@ -1,0 +1,1 @@
+export { OwnIconsScreen as default } from '@features/icons/OwnIconsScreen';
