@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { createServer, type IncomingMessage, type ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
-import { tileImage } from './tileImage';
+import { landscapeTile } from './pictures';
 
 export interface TileServer {
   port: number;
@@ -25,7 +25,7 @@ export async function startTileServer(): Promise<TileServer> {
     const tile = /\/\d+\/(\d+)\/(\d+)\.png/.exec(request.url ?? '');
     if (!tile) return void response.writeHead(404).end('No such tile');
     response.setHeader('Content-Type', 'image/png');
-    response.end(tileImage(Number(tile[1]), Number(tile[2])));
+    response.end(landscapeTile(Number(tile[1]), Number(tile[2])));
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
   const { port } = server.address() as AddressInfo;

@@ -74,7 +74,7 @@ function landscape(x: number, y: number): Rgb {
 const drawn = new Map<string, Buffer>();
 
 /** A tile of an invented landscape that joins up with its neighbours. */
-export function tileImage(column: number, row: number): Buffer {
+export function landscapeTile(column: number, row: number): Buffer {
   const left = (column % PERIOD_TILES) * TILE_PX;
   const top = (row % PERIOD_TILES) * TILE_PX;
   const key = `${left}/${top}`;
