@@ -1,5 +1,5 @@
 import type { MetaField } from '../model/library';
-import { listFieldsFor, readFieldValue, valueTextOf } from './fieldValues';
+import { calendarDayOf, listFieldsFor, readFieldValue, valueTextOf } from './fieldValues';
 
 const fieldOf = (type: MetaField['type']): MetaField => ({
   key: 'k',
@@ -36,6 +36,11 @@ it.each([
 it('lists values that no field defines after the fields', () => {
   const fields = listFieldsFor([fieldOf('date')], { loose: 1, k: 'x' });
   expect(fields.map(({ key, type }) => `${key} ${type}`)).toEqual(['k date', 'loose text']);
+});
+
+it('takes the day from the local clock, also at its very start and end', () => {
+  const moments = [new Date(2025, 0, 5, 0, 1), new Date(2025, 0, 5, 23, 59)];
+  expect(moments.map(calendarDayOf)).toEqual(['2025-01-05', '2025-01-05']);
 });
 
 it('shows zero, and nothing for a field named like a built-in property', () => {

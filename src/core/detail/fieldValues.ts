@@ -40,3 +40,9 @@ export function readFieldValue(field: MetaField, typed: string): ReadValue {
       return field.options.includes(typed) ? { value: typed } : { problem: 'notOption' };
   }
 }
+
+/** The day in the device's time zone, as a date field holds it. */
+export function calendarDayOf(moment: Date): string {
+  const utcMidnight = Date.UTC(moment.getFullYear(), moment.getMonth(), moment.getDate());
+  return new Date(utcMidnight).toISOString().slice(0, 10);
+}

@@ -5,10 +5,6 @@ import type { PickedDocument } from './pickerTypes';
 import { createScratchFolder } from './scratchFolder';
 import { openTemporaryFile } from './temporaryFile';
 
-export function isDocumentUri(uri: string): boolean {
-  return /^(content|file):\/\//i.test(uri);
-}
-
 /** Takes a file that another app asked this one to open. */
 export async function receiveDocument(uri: string, fallbackName: string): Promise<PickedDocument> {
   // A content provider may not allow seeking, so the file is copied. The copy gets a name of ours:

@@ -7,7 +7,9 @@ import type { ByteStream } from '@core/bytes/byteSource';
 import { deliverFile } from './deliverFile';
 import type { OutgoingFile } from './sharingTypes';
 
-jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
+jest.mock('expo-crypto', () => ({
+  randomUUID: () => jest.requireActual('node:crypto').randomUUID(),
+}));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 async function* streamWords(...words: (string | Error)[]): ByteStream {

@@ -1,0 +1,1 @@
+export { redirectOpenedFile as redirectSystemPath } from '@features/library/startImport';

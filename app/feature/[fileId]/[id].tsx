@@ -1,0 +1,1 @@
+export { FeatureDetailScreen as default } from '@features/detail/FeatureDetailScreen';

@@ -1,0 +1,1 @@
+export { FeatureListScreen as default } from '@features/library/FeatureListScreen';

@@ -1,0 +1,53 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Feature } from '@core/model/feature';
+import type { MetaField } from '@core/model/library';
+import { useStoredFeature } from '@state/detailActions';
+import { useLibraryFile } from '@state/libraryContents';
+import { ActionButton, EmptyState, ErrorState, goBack, LoadingState, ScreenFrame } from '@ui/kit';
+
+import { FeatureForm } from './FeatureForm';
+import { FeatureOverview } from './FeatureOverview';
+
+export function FeatureDetailScreen(): ReactElement {
+  const { fileId, id } = useLocalSearchParams<{ fileId: string; id: string }>();
+  return <FeatureDetail key={`${fileId}/${id}`} fileId={fileId} id={id} />;
+}
+
+function FeatureDetail({ fileId, id }: { fileId: string; id: string }): ReactElement {
+  const { t } = useTranslation();
+  const file = useLibraryFile(fileId);
+  const { value: feature, error, retry } = useStoredFeature({ fileId, id });
+  // The form keeps the feature as it was opened, so that a sync cannot pull it from under the user.
+  const [editing, setEditing] = useState<{ feature: Feature; schema: MetaField[] }>();
+
+  if (editing) return <FeatureForm {...editing} onClose={() => setEditing(undefined)} />;
+  if (feature && file && !error) {
+    return (
+      <FeatureOverview
+        feature={feature}
+        file={file}
+        onEdit={() => setEditing({ feature, schema: file.metadataSchema })}
+      />
+    );
+  }
+  return (
+    <ScreenFrame title={t('detail:title')}>
+      {error ? (
+        <ErrorState error={error} onRetry={retry} />
+      ) : feature === undefined ? (
+        <LoadingState />
+      ) : (
+        <EmptyState
+          icon="map-marker-off-outline"
+          title={t('detail:goneTitle')}
+          message={t('detail:goneMessage')}
+        >
+          <ActionButton mode="contained" label={t('close')} onPress={goBack} />
+        </EmptyState>
+      )}
+    </ScreenFrame>
+  );
+}
