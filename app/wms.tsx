@@ -1,0 +1,1 @@
+export { WmsScreen as default } from '@features/wms/WmsScreen';
