@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { appInfo } from '@state/appInfo';
+import { useBackupStore } from '@state/backupStore';
 import { ListRow, RowGroup, ScreenFrame, SectionHeading } from '@ui/kit';
 
 import { DisplaySection } from './DisplaySection';
@@ -11,13 +12,14 @@ import { LinkRow } from './LinkRow';
 
 export function PreferencesScreen(): ReactElement {
   const { t } = useTranslation();
+  const email = useBackupStore(({ access, account }) => access === 'signedIn' && account?.email);
   return (
     <ScreenFrame tab scroll title={t('tabs.settings')}>
       <RowGroup>
         <ListRow
           icon="cloud-outline"
           label={t('settings:backup.title')}
-          description={t('settings:backup.hint')}
+          description={email || t('settings:backup.hint')}
           endIcon="chevron-right"
           onPress={() => router.push('/backup')}
         />

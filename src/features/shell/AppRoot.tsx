@@ -1,31 +1,28 @@
-import { hide, preventAutoHideAsync } from 'expo-splash-screen';
+import { preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { launch, useLaunch } from '@state/launchStore';
 import { describeError } from '@ui/i18n/describeError';
 import { ActionButton, EmptyState, LoadingState } from '@ui/kit';
 import { useOverlayCount } from '@ui/kit/Overlay';
 import { useAppTheme } from '@ui/theme';
-import { loadFonts } from '@ui/theme/fonts';
 import { ThemeRoot } from '@ui/theme/ThemeRoot';
 
 import { AppStack } from './AppStack';
 import { CrashGuard } from './CrashGuard';
 import { followLanguage } from './followLanguage';
+import { launch, useLaunch } from './launch';
 import { NoticeHost } from './NoticeHost';
 
 void preventAutoHideAsync();
 followLanguage();
 
-const start = (): Promise<void> => launch(loadFonts).finally(hide);
-
 export function AppRoot(): ReactElement {
   useEffect(() => {
-    void start();
+    void launch();
   }, []);
   return (
     <GestureHandlerRootView style={styles.fill}>
@@ -73,7 +70,7 @@ function LaunchFailure({ error }: { error: unknown }): ReactElement {
       <ActionButton
         mode="contained"
         label={t('retry')}
-        onPress={inBrowser ? () => location.reload() : start}
+        onPress={inBrowser ? () => location.reload() : launch}
       />
     </EmptyState>
   );
