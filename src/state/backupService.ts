@@ -110,5 +110,8 @@ function announce(notice: BackupNotice): void {
   if (notice.kind === 'serverRestored') return showNotice('backup:notices.serverRestored');
   const values = { name: notice.name };
   if (notice.kind === 'conflict') showNotice('backup:notices.conflict', { values });
-  else showNotice(`backup:notices.${notice.what}Overruled`, { values });
+  else
+    showNotice(`backup:notices.${notice.what}Overruled`, {
+      values: { ...values, localName: notice.localName },
+    });
 }

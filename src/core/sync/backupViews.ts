@@ -60,7 +60,7 @@ export type BackupQuestion =
   | { kind: 'otherAccount'; previousEmail: string; previousServer: string; fileCount: number };
 
 export type BackupNotice =
-  | { kind: 'overruled'; what: Overruled; name: string }
+  | { kind: 'overruled'; what: Overruled; name: string; localName: string }
   | { kind: 'conflict'; id: string; name: string }
   | { kind: 'serverRestored' };
 

@@ -1,6 +1,5 @@
 import type { Revision } from '@core/backupApi/manifest';
 import { AppError } from '@core/model/appError';
-import type { BackupNotice } from '@core/sync/backupViews';
 import { isFileFormat, sameContent } from '@core/sync/entryState';
 import type { EntryState } from '@core/sync/entryState';
 import type { Overruled } from '@core/sync/planEntry';
@@ -35,8 +34,8 @@ export async function changeEntry(
   const { library } = context;
   const { target, merged, overruled = [] } = change;
   const { id } = entry.record;
-  const apply = (content?: StagedContent) =>
-    library.db.transaction(async (tx): Promise<BackupNotice[]> => {
+  const apply = async (content?: StagedContent): Promise<void> => {
+    const notices = await library.db.transaction(async (tx) => {
       await requireUnedited(tx, entry);
       await reviveFolder(tx, target.parentId);
       const reverted =
@@ -48,16 +47,17 @@ export async function changeEntry(
       await change.alsoDo?.(tx);
       return reverted;
     });
+    announceChange(library, target.format);
+    if (content) library.events.emit({ type: 'content', fileId: id });
+    const names = { name: target.name, localName: entry.local?.name ?? target.name };
+    for (const what of overruled) notices.push({ kind: 'overruled', what, ...names });
+    for (const notice of notices) context.notify(notice);
+  };
 
-  const isNewContent = !entry.local || !sameContent(entry.local, target);
-  const isStaged = !merged && isNewContent && isFileFormat(target.format);
-  if (target.format === 'icon') await fetchParts(context, target);
-  const notices = await (isStaged ? withStaged(context, target, apply) : apply(merged));
-
-  announceChange(library, target.format);
-  if (merged || isStaged) library.events.emit({ type: 'content', fileId: id });
-  for (const what of overruled) context.notify({ kind: 'overruled', what, name: target.name });
-  notices.forEach(context.notify);
+  if (merged || (entry.local && sameContent(entry.local, target))) return apply(merged);
+  if (isFileFormat(target.format)) return withStaged(context, target, apply);
+  await fetchParts(context, target);
+  return apply();
 }
 
 /** False while a folder still holds something on this phone. */

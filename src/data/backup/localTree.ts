@@ -45,7 +45,7 @@ export async function untangleFolder(
     await writeLocalRow(tx, folderId, { ...row, parentId: path[index - 1] ?? null, parts: {} }, 0);
     const { base } = await readRecord(tx, folderId);
     if (base?.parentId !== row.parentId)
-      notices.push({ kind: 'overruled', what: 'place', name: row.name });
+      notices.push({ kind: 'overruled', what: 'place', name: row.name, localName: row.name });
   }
   return notices;
 }
