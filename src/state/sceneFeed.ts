@@ -12,7 +12,6 @@ export interface FeedStatus {
   progress: number | null;
   /** The visible files. */
   fileIds: readonly string[];
-  libraryEmpty: boolean;
 }
 
 interface FedFile {
@@ -34,7 +33,6 @@ export class SceneFeed {
   private readonly staleFiles = new Set<string>();
   private readonly staleFeatures: FeatureRef[] = [];
   private treeStale = true;
-  private libraryEmpty = false;
   private running: Promise<void> | null = null;
 
   constructor(
@@ -93,7 +91,6 @@ export class SceneFeed {
       if (this.fed.has(file.id)) continue;
       this.fed.set(file.id, { file, pages: readDrawables(this.library, file.id), count: 0 });
     }
-    this.libraryEmpty = files.length === 0;
   }
 
   private async readOne({ fileId, id }: FeatureRef): Promise<void> {
@@ -130,7 +127,6 @@ export class SceneFeed {
       settled,
       progress: total > 0 ? Math.min(1, done / total) : null,
       fileIds: [...this.fed.keys()],
-      libraryEmpty: this.libraryEmpty,
     });
   }
 }

@@ -19,7 +19,6 @@ export const useSceneStore = create<FeedStatus & { scene: StagedScene }>(() => (
   settled: false,
   progress: null,
   fileIds: [],
-  libraryEmpty: false,
 }));
 
 const stage = new SceneStage();

@@ -16,12 +16,14 @@ const LABEL_TOP_DP = (FACE_DP + MARKER_DP) / 2;
 const DOT_DP = 20;
 const SHAPE_GLYPHS = { point: null, line: 'vector-polyline', polygon: 'vector-square' } as const;
 
-export function markerHeightDp({ labelled }: SceneMarker): number {
+type MarkerLook = Omit<SceneMarker, 'key' | 'position'>;
+
+export function markerHeightDp({ labelled }: MarkerLook): number {
   return labelled ? LABEL_TOP_DP + LABEL_HEIGHT_DP : FACE_DP;
 }
 
 interface Props {
-  marker: SceneMarker;
+  marker: MarkerLook;
   /** Called when an image has arrived, since Android draws a marker from a snapshot. */
   onImageShown?: () => void;
 }

@@ -1,0 +1,3 @@
+import { MapTab } from '@features/map/MapTab';
+
+export default MapTab;

@@ -1,0 +1,95 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { FeatureListing } from '@core/model/feature';
+import type { LonLat } from '@core/model/geometry';
+import type { ViewInsets } from '@core/scene/extent';
+import { DrawingCard } from '@features/drawing/DrawingCard';
+import { DrawingOverlay } from '@features/drawing/DrawingOverlay';
+import { FoundPlaceCard } from '@features/search/FoundPlaceCard';
+import { LocationDeniedDialog } from '@features/shareLocation/LocationDeniedDialog';
+import { useMapGround } from '@state/mapBase';
+import { zoomIntoCluster } from '@state/mapCamera';
+import { useMapViewStore } from '@state/mapViewStore';
+import { judgeTap } from '@state/sceneStore';
+import { spacing, TOUCH_TARGET_DP } from '@ui/theme';
+
+import { FeatureChooser, openFeature } from './FeatureChooser';
+import { LiveMap } from './LiveMap';
+import { MapFooter } from './MapFooter';
+import { MapRail } from './MapRail';
+import { MapStatus } from './MapStatus';
+import { useMapLife } from './useMapLife';
+import { WelcomeCard } from './WelcomeCard';
+
+/** Room for a marker and its name beyond the outermost position. */
+const FIT_MARGIN_DP = 44;
+const NO_LAYERS = [] as const;
+
+export function MapTab(): ReactElement {
+  const safe = useSafeAreaInsets();
+  const [footHeight, setFootHeight] = useState(0);
+  const [choices, setChoices] = useState<FeatureListing[] | null>(null);
+  const restingCamera = useMapViewStore((view) => view.settledViewport);
+  const ground = useMapGround(restingCamera, NO_LAYERS);
+
+  const top = safe.top + spacing.md;
+  const right = safe.right + spacing.md;
+  const insets: ViewInsets = {
+    top: safe.top + FIT_MARGIN_DP,
+    right: right + TOUCH_TARGET_DP + FIT_MARGIN_DP / 2,
+    bottom: footHeight + FIT_MARGIN_DP,
+    left: safe.left + FIT_MARGIN_DP,
+  };
+  useMapLife(insets);
+
+  const tapMap = (position: LonLat) => {
+    const { tool, select } = useMapViewStore.getState();
+    if (tool) return tool.onTap?.(position);
+    const outcome = judgeTap(position);
+    if (outcome?.kind === 'zoom') return zoomIntoCluster(outcome.extent, insets);
+    const [first, ...others] = outcome?.features ?? [];
+    if (!first) select(null);
+    else if (others.length === 0) openFeature(first);
+    else setChoices([first, ...others]);
+  };
+
+  return (
+    <View style={styles.screen}>
+      <LiveMap ground={ground} overlays={NO_LAYERS} onTap={tapMap} />
+      <DrawingOverlay />
+      <View
+        style={[
+          styles.status,
+          { top, left: safe.left + spacing.md, right: right + TOUCH_TARGET_DP + spacing.md },
+        ]}
+      >
+        <MapStatus blank={ground.blank} />
+      </View>
+      <View
+        style={styles.foot}
+        onLayout={({ nativeEvent }) => setFootHeight(nativeEvent.layout.height)}
+      >
+        <MapFooter credits={ground.credits} />
+        <WelcomeCard />
+        <FoundPlaceCard />
+        <DrawingCard />
+      </View>
+      <MapRail top={top} right={right} />
+      <LocationDeniedDialog />
+      {choices && <FeatureChooser features={choices} onDismiss={() => setChoices(null)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden' },
+  status: {
+    position: 'absolute',
+    gap: spacing.sm,
+    alignItems: 'flex-start',
+    pointerEvents: 'none',
+  },
+  foot: { flexShrink: 1, pointerEvents: 'box-none' },
+});
