@@ -1,3 +1,1 @@
-import { MapTab } from '@features/map/MapTab';
-
-export default MapTab;
+export { MainMapScreen as default } from '@features/map/MainMapScreen';

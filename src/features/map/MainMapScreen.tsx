@@ -27,7 +27,7 @@ import { WelcomeCard } from './WelcomeCard';
 const FIT_MARGIN_DP = 44;
 const NO_LAYERS = [] as const;
 
-export function MapTab(): ReactElement {
+export function MainMapScreen(): ReactElement {
   const safe = useSafeAreaInsets();
   const [footHeight, setFootHeight] = useState(0);
   const [choices, setChoices] = useState<FeatureListing[] | null>(null);
