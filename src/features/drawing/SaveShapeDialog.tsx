@@ -18,11 +18,12 @@ export function SaveShapeDialog({ draft }: { draft: ShapeDraft }): ReactElement 
   const plainName = t(`drawing:defaultName.${kind}`);
   const [firstName] = useState(() => nameOfDraft(draft) || plainName);
   const [problem, setProblem] = useState<string>();
+  const [triedWithoutFile, setTriedWithoutFile] = useState(false);
   const [busy, setBusy] = useState(false);
 
   async function save(): Promise<void> {
     if (busy) return;
-    if (!file) return setProblem(t('drawing:save.chooseFile'));
+    if (!file) return setTriedWithoutFile(true);
     setBusy(true);
     try {
       await saveDraftTo(file, plainName);
@@ -52,6 +53,7 @@ export function SaveShapeDialog({ draft }: { draft: ShapeDraft }): ReactElement 
         onChangeText={nameDraft}
       />
       <TargetFileRow />
+      {triedWithoutFile && !file && <NoteBox tone="error" text={t('drawing:save.chooseFile')} />}
       {problem && <NoteBox tone="error" text={problem} />}
     </DialogFrame>
   );

@@ -18,22 +18,23 @@ interface Touch {
 
 /** Tap or drag, with no long press. The vertex keeps its offset, so the thumb need not hide it. */
 export function createHandleGesture(touched: ShapeHandle): ComposedGesture {
-  let grabbed = touched;
-  let start: Touch | undefined;
+  // An object, since Babel turns these callbacks into worklets, which copy the variables they use.
+  const grip: { handle: ShapeHandle; start?: Touch } = { handle: touched };
 
   const grab = (touch: Touch): void => {
-    start = touch;
-    grabbed = nearestHandle(useDrawStore.getState().layout?.handles ?? [touched], {
+    grip.start = touch;
+    grip.handle = nearestHandle(useDrawStore.getState().layout?.handles ?? [touched], {
       x: touched.x + touch.x - TOUCH_TARGET_DP / 2,
       y: touched.y + touch.y - TOUCH_TARGET_DP / 2,
     });
   };
   // The gesture's own translation leaves out the way travelled before it became a drag.
   const follow = ({ absoluteX, absoluteY }: Touch): void => {
+    const { handle, start } = grip;
     if (!start) return;
-    dragHandle(grabbed, {
-      x: grabbed.x + absoluteX - start.absoluteX,
-      y: grabbed.y + absoluteY - start.absoluteY,
+    dragHandle(handle, {
+      x: handle.x + absoluteX - start.absoluteX,
+      y: handle.y + absoluteY - start.absoluteY,
     });
   };
 
@@ -46,12 +47,12 @@ export function createHandleGesture(touched: ShapeHandle): ComposedGesture {
     .onBegin(grab)
     .onStart(follow)
     .onUpdate(follow)
-    .onEnd((_touch, completed) => endDrag(grabbed, completed));
+    .onEnd((_touch, completed) => endDrag(grip.handle, completed));
   const tap = Gesture.Tap()
     .runOnJS(true)
     .withTestId(`tap ${name}`)
     .maxDuration(NO_TIME_LIMIT_MS)
     .onBegin(grab)
-    .onStart(() => pressHandle(grabbed));
+    .onStart(() => pressHandle(grip.handle));
   return Gesture.Race(pan, tap);
 }
