@@ -20,7 +20,7 @@ const POINTS_PER_STEP = 100;
 const FLUSH_LENGTH = 16 * 1024;
 
 // Text is escaped before it gets here, because the builder lets control characters through.
-const builder = new XmlBuilder({ ignoreAttributes: false, processEntities: false, jPath: false });
+const builder = new XmlBuilder({ ignoreAttributes: false, processEntities: false });
 
 const optional = (text: string): string | undefined => (text ? encodeText(text) : undefined);
 

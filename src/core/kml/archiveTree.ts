@@ -18,28 +18,35 @@ export interface SourceFile {
   idPrefix: string;
 }
 
+function leadsTo(link: string, place: string): boolean {
+  return !link.startsWith('..') && new EntryIndex([place]).find(link) !== undefined;
+}
+
 /** Moves an archive's entries so that the main file lies at the root, and keeps links right. */
 export class ArchiveTree {
-  /** By their new paths. */
+  /** By each path that an entry may come to have. */
   readonly attachments = new Map<string, BlobHash>();
-  readonly placed: EntryIndex;
   private readonly original: EntryIndex;
   private readonly places = new Map<string, string>();
+  private readonly taken = new Set(['doc.kml']);
+  /** Entries that a link has been seen to lead to. They move no more. */
+  private readonly settled = new Set<string>();
 
   constructor(private readonly input: DocumentInput) {
     const home = folderOf(input.path);
     const paths = [...input.attachments.keys(), ...input.linked.keys()];
-    const taken = new Set(['doc.kml']);
     const inside = paths.filter((path) => path.startsWith(home));
     for (const path of [...inside, ...paths.filter((other) => !other.startsWith(home))]) {
       let place = path.startsWith(home) ? path.slice(home.length) : path;
-      while (taken.has(place)) place = `outer/${place}`;
-      taken.add(place);
+      while (this.taken.has(place)) place = `outer/${place}`;
+      this.taken.add(place);
       this.places.set(path, place);
     }
-    input.attachments.forEach((blob, path) => this.attachments.set(this.placeOf(path), blob));
+    input.attachments.forEach((blob, path) => {
+      this.attachments.set(this.placeOf(path), blob);
+      if (!this.taken.has(path)) this.attachments.set(path, blob);
+    });
     this.original = new EntryIndex([...paths, input.path]);
-    this.placed = new EntryIndex(this.places.values());
   }
 
   placeOf(path: string): string {
@@ -54,8 +61,7 @@ export class ArchiveTree {
 
   /** The other KML file that a link in the flat document leads to. */
   findPlacedKml(link: string): string | undefined {
-    const place = this.placed.find(link);
-    return [...this.input.linked.keys()].find((path) => this.placeOf(path) === place);
+    return [...this.input.linked.keys()].find((path) => leadsTo(link, this.placeOf(path)));
   }
 
   /** Rewrites an element of `file` for the flat document. Tells whether that changed it. */
@@ -63,9 +69,13 @@ export class ArchiveTree {
     const folder = folderOf(file.path);
     if (!folder && !file.idPrefix) return false;
     const relink = (link: string): string | undefined => {
-      const place = this.places.get(this.original.find(link, folder) ?? '');
-      const stillHolds = !link.includes('..') && this.placed.find(link) === place;
-      return place === undefined || stillHolds ? undefined : linkTo(place);
+      const path = this.original.find(link, folder);
+      if (path === undefined || path === this.input.path) return undefined;
+      // Some files in a subfolder link from the archive's root.
+      const staysPut = !this.settled.has(path) && !this.taken.has(path) && leadsTo(link, path);
+      if (staysPut) this.places.set(path, path);
+      this.settled.add(path);
+      return leadsTo(link, this.placeOf(path)) ? undefined : linkTo(this.placeOf(path));
     };
     const readdress = (url: string): string => {
       const cut = url.indexOf('#');

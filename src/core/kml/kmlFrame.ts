@@ -40,8 +40,6 @@ export interface KmlFrame {
   schemas: string[];
   /** As they were read, so that the writer sees what the user changed. */
   fields: MetaField[];
-  /** Attachments that were no feature's photo, and so stay whatever the user removes. */
-  otherAttachments: string[];
 }
 
 export function unpackFrame(frame: DocumentFrame | null, name = ''): KmlFrame {
@@ -56,6 +54,5 @@ export function unpackFrame(frame: DocumentFrame | null, name = ''): KmlFrame {
     reusedStyleIds: [],
     schemas: [],
     fields: [],
-    otherAttachments: [],
   };
 }

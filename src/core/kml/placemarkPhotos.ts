@@ -8,9 +8,7 @@ import { holdsMarkup, keepSpacing } from '../text/readableText';
 import { childElements, contentOf, visitElements, type XmlElement } from '../xml/xmlTree';
 import { EntryIndex, linkInTag } from './archiveLinks';
 
-export const IMAGE_EXTENSION = '\\.(?:jpe?g|png|gif|webp|bmp|hei[cf]|avif|tiff?)';
-
-const IMAGE_FILE = new RegExp(`${IMAGE_EXTENSION}$`, 'i');
+const IMAGE_FILE = /\.(?:jpe?g|png|gif|webp|bmp|hei[cf]|avif|tiff?)$/i;
 const PHOTO_MARKUP = /(<a\s[^<>]*>)(?:\s*(<img\s[^<>]*>)\s*|[^<]*)<\/a>|<img\s[^<>]*>/gi;
 const DATA_IMAGE = /^data:image\/[^,]{1,80};base64,/i;
 const BASE64_SLICE = 32 * 1024;
@@ -95,16 +93,12 @@ export class PictureFinder {
     this.index = new EntryIndex(attachments.keys());
   }
 
-  pathOf(link: string): string | undefined {
-    return this.index.find(link);
-  }
-
   async find(links: string[]): Promise<BlobHash | undefined> {
     for (const link of links) {
       const header = DATA_IMAGE.exec(link)?.[0];
       const blob = header
         ? await this.keepEmbedded(link.slice(header.length))
-        : this.attachments.get(this.pathOf(link) ?? '');
+        : this.attachments.get(this.index.find(link) ?? '');
       if (blob) return blob;
     }
     return undefined;

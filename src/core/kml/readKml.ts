@@ -59,9 +59,6 @@ export class KmlReader {
       styles: [...placemarks.styles.sources],
       reusedStyleIds: [...placemarks.styles.reusedIds],
       fields,
-      otherAttachments: [...archive.attachments.keys()].filter(
-        (path) => !placemarks.photoPaths.has(path),
-      ),
     };
     return {
       format: 'kml',

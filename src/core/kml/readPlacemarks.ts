@@ -26,7 +26,6 @@ interface LateGroup {
 export class PlacemarkReader {
   readonly styles = new StyleSheet();
   readonly fields = new FieldCatalog();
-  readonly photoPaths = new Set<string | undefined>();
   private readonly pictures: PictureFinder;
   private readonly icons = new Map<string | undefined, IconId | null>([[undefined, null]]);
   private readonly photos = new Map<BlobHash, Photo>();
@@ -114,9 +113,7 @@ export class PlacemarkReader {
     content.iconId = await this.iconOf(href);
     for (const mention of mentions) {
       const blob = await this.pictures.find(mention.links);
-      if (!blob) continue;
-      for (const link of mention.links) this.photoPaths.add(this.pictures.pathOf(link));
-      if (content.photos.some((photo) => photo.blob === blob)) continue;
+      if (!blob || content.photos.some((photo) => photo.blob === blob)) continue;
       const photo = this.photos.get(blob) ?? (await this.input.describePhoto(blob));
       this.photos.set(blob, photo);
       content.photos.push({ ...photo, takenAt: takenAtOf(mention) ?? photo.takenAt });

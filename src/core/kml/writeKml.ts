@@ -30,7 +30,7 @@ export async function* writeKml(
 ): AsyncGenerator<string, Attachments> {
   const frame = unpackFrame(output.frame, output.name);
   const schemas = new SchemaPlan(frame, output.fields);
-  const archive = new ArchiveContents(output, frame.otherAttachments);
+  const archive = new ArchiveContents(output);
   const patcher = new PlacemarkPatcher(output, frame, schemas, archive, pace);
   let closing = frame.closing[0];
   let texts = [XML_DECLARATION, schemas.fillMarks(frame.opening)];
@@ -55,7 +55,6 @@ export async function* writeKml(
     const text = texts.join('');
     texts = [];
     length = 0;
-    archive.observe(text);
     for (const piece of cutText(text)) {
       yield piece;
       await pace();
@@ -76,5 +75,5 @@ export async function* writeKml(
   }
   add(closing + frame.closing[1], '');
   yield* flush();
-  return archive.list();
+  return archive.entries;
 }

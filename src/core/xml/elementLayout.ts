@@ -36,7 +36,7 @@ const parser = new XMLParser({
   jPath: false,
   maxNestedTags: READ_LIMITS.nestingLevels,
   // Names are taken from the skeleton. The parser would refuse some, such as `constructor`.
-  transformTagName: () => TAG_KEY,
+  transformTagName: (name) => (name.endsWith('/') ? `${TAG_KEY}/` : TAG_KEY),
 });
 
 const PLAIN = `[^<&\\]${FORBIDDEN_CHARACTERS}]*`;
