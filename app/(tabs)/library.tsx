@@ -1,1 +1,1 @@
-export { LibraryScreen as default } from '@features/library/LibraryScreen';
+export { FileBrowserScreen as default } from '@features/library/FileBrowserScreen';

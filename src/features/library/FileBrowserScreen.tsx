@@ -13,7 +13,7 @@ import { LibraryPanels } from './LibraryPanels';
 import type { Panel } from './panelTypes';
 import { TransferDialogs } from './TransferDialogs';
 
-export function LibraryScreen(): ReactElement {
+export function FileBrowserScreen(): ReactElement {
   const { t } = useTranslation();
   const { folders, files } = useLibrary();
   const [openedId, openFolder] = useState<string | null>(null);
