@@ -48,6 +48,11 @@ it('changes no part on a rename, and only the document on an edit', async () => 
   expect(Object.keys(after).filter((path) => after[path] !== before[path])).toEqual(['doc.kml']);
 });
 
+it('does not bring back a removed field whose values were kept', async () => {
+  await addFeature(library, file.id, sampleContent({ meta: { age: '45' } }));
+  expect((await restore(await partsOf(file.id))).metadataSchema).toEqual([]);
+});
+
 it('derives the same ids on every device when there is no side part', async () => {
   const { [SIDE_PART]: _side, ...parts } = await partsOf(file.id);
   const ids = await identities((await restore(parts)).id);
@@ -58,8 +63,14 @@ it('derives the same ids on every device when there is no side part', async () =
 it.each([
   ['is from a newer version', '{"version":2}'],
   ['is not JSON', '<'],
-  ['names too few features', '{"version":1,"features":[["00000000",3,0]],"photoTimes":{}}'],
-  ['names too many features', '{"version":1,"features":[["00000000",5,0]],"photoTimes":{}}'],
+  [
+    'names too few features',
+    '{"version":1,"features":[["00000000",3,0]],"photoTimes":{},"fields":[]}',
+  ],
+  [
+    'names too many features',
+    '{"version":1,"features":[["00000000",5,0]],"photoTimes":{},"fields":[]}',
+  ],
 ])('refuses a side part that %s', async (_, text) => {
   const side = await library.blobs.put(streamBytes(new TextEncoder().encode(text)));
   await expect(restore({ ...(await partsOf(file.id)), [SIDE_PART]: side })).rejects.toMatchObject({

@@ -6,10 +6,15 @@ import { GPX_PART, KML_PART, SIDE_PART } from '@core/document/partNames';
 import { AppError } from '@core/model/appError';
 import type { BlobHash } from '@core/model/feature';
 import { expandRuns, extendRuns, type IdentityRun } from '@core/model/featureIds';
-import type { FileFormat } from '@core/model/library';
+import type { FileFormat, MetaField } from '@core/model/library';
 
 import type { Sql } from '../database/sqlDatabase';
-import { readDocumentHead, stageDocument, type DocumentId } from '../library/documentRows';
+import {
+  readDocumentHead,
+  stageDocument,
+  writeFields,
+  type DocumentId,
+} from '../library/documentRows';
 import {
   requireFile,
   requireUnchanged,
@@ -27,6 +32,15 @@ const sideSchema = z.object({
   version: z.literal(1),
   features: z.array(z.tuple([z.string(), z.int().positive(), z.number()])),
   photoTimes: z.record(z.string(), z.number()),
+  /** KML cannot say that a field was removed while its values were kept. */
+  fields: z.array(
+    z.object({
+      key: z.string(),
+      label: z.string(),
+      type: z.enum(['text', 'number', 'date', 'choice']),
+      options: z.array(z.string()),
+    }),
+  ),
 });
 
 const ID_PAGE_ROWS = 2000;
@@ -52,9 +66,9 @@ export async function snapshotDocument(
   job: JobOptions = {},
 ): Promise<FileParts> {
   const pace = createPace(job.signal);
-  const side = new TextEncoder().encode(await describeSide(library.db, documentId, pace));
+  const { originalBlob, fields } = await readDocumentHead(library.db, documentId);
+  const side = new TextEncoder().encode(await describeSide(library.db, documentId, fields, pace));
   const sidePart = { [SIDE_PART]: await library.blobs.put(streamBytes(side)) };
-  const { originalBlob } = await readDocumentHead(library.db, documentId);
   if (originalBlob) return { [GPX_PART]: originalBlob, ...sidePart };
 
   const kml = writeDocument(library, documentId, { name: '', inArchive: true, pace });
@@ -62,7 +76,12 @@ export async function snapshotDocument(
   return { [KML_PART]: main, ...Object.fromEntries(kml.attachments), ...sidePart };
 }
 
-async function describeSide(sql: Sql, documentId: DocumentId, pace: Pace): Promise<string> {
+async function describeSide(
+  sql: Sql,
+  documentId: DocumentId,
+  fields: MetaField[],
+  pace: Pace,
+): Promise<string> {
   const features: IdentityRun[] = [];
   for (let after: number | null = 0; after !== null;) {
     const [page]: { last: number | null; rows: string }[] = await sql.all(
@@ -81,7 +100,8 @@ async function describeSide(sql: Sql, documentId: DocumentId, pace: Pace): Promi
   for (const [blob, { takenAt }] of await listShownImages(sql, documentId)) {
     if (takenAt !== null) photoTimes[blob] = takenAt;
   }
-  return JSON.stringify({ version: 1, features, photoTimes } satisfies z.infer<typeof sideSchema>);
+  // Parsing puts each field's keys in one order.
+  return JSON.stringify(sideSchema.parse({ version: 1, features, photoTimes, fields }));
 }
 
 function unreadableParts(): AppError {
@@ -125,6 +145,7 @@ export function stageParts(
     );
     const idsLeft = side !== null && !identities.next().done;
     if (idsLeft || (result.format === 'gpx') !== (format === 'gpx')) throw unreadableParts();
+    if (side) await writeFields(library.db, documentId, side.fields);
     return { documentId, format };
   });
 }
