@@ -1,10 +1,10 @@
-import axios from 'axios';
 import { Directory, File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 
+import { judgeTileReply } from '@core/offline/tileReply';
 import { fillTileUrl, type TileAddress, type UrlTileLayer } from '@core/tiles/tileLayer';
 
-import { USER_AGENT } from '../userAgent';
+import { requestBytes } from '../network/requestBytes';
 
 const SLOW_TILE_MS = 8000;
 
@@ -25,15 +25,9 @@ export async function probeTile(
   const { cacheDirectory, urlTemplate } = layer;
   if (cacheDirectory && new File(cacheDirectory, fillTileUrl('{z}/{x}/{y}', tile)).exists)
     return true;
-  return axios
-    .get(fillTileUrl(urlTemplate, tile), {
-      signal,
-      timeout: SLOW_TILE_MS,
-      responseType: 'arraybuffer',
-      headers: { Accept: 'image/*', ...(Platform.OS !== 'web' && { 'User-Agent': USER_AGENT }) },
-    })
-    .then(
-      ({ headers }) => !/^text\/|json|xml/.test(String(headers['content-type'])),
-      () => false,
-    );
+  const reply = await requestBytes(fillTileUrl(urlTemplate, tile), {
+    signal,
+    timeoutMs: SLOW_TILE_MS,
+  });
+  return judgeTileReply(reply, Date.now()).kind === 'tile';
 }

@@ -2,8 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { recordTrack } from '@features/recording/recorderActions';
 import { startDrawing, type DrawingTool } from '@state/drawStore';
 import { attempt } from '@state/noticeStore';
+import { selectExtendedOn, usePreferences } from '@state/preferencesStore';
 import { ListRow, type IconName } from '@ui/kit';
 import { floatingSurface, radius, spacing, useAppTheme } from '@ui/theme';
 
@@ -17,6 +19,7 @@ const TOOLS: [DrawingTool, IconName][] = [
 export function AddMenu({ onChosen }: { onChosen: () => void }): ReactElement {
   const { t } = useTranslation('map');
   const theme = useAppTheme();
+  const extended = usePreferences(selectExtendedOn);
   const choose = (action: () => unknown) => () => {
     onChosen();
     void attempt(action);
@@ -31,6 +34,13 @@ export function AddMenu({ onChosen }: { onChosen: () => void }): ReactElement {
           onPress={choose(() => startDrawing(tool))}
         />
       ))}
+      {extended && (
+        <ListRow
+          icon="record-circle-outline"
+          label={t('add.record')}
+          onPress={choose(recordTrack)}
+        />
+      )}
     </View>
   );
 }

@@ -4,12 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
 import type { FeatureListing, FeatureRef } from '@core/model/feature';
-import { solidColor } from '@core/scene/paint';
+import { FeatureGlyph } from '@features/library/FeatureGlyph';
 import { useLibraryFile } from '@state/libraryContents';
 import { useMapViewStore } from '@state/mapViewStore';
 import { BottomSheet, ListRow } from '@ui/kit';
-
-import { MarkerFace } from './MarkerFace';
 
 export function openFeature({ fileId, id }: FeatureRef): void {
   useMapViewStore.getState().select({ fileId, id });
@@ -29,16 +27,7 @@ function ChoiceRow({
     <ListRow
       label={feature.name || t(`unnamed.${feature.kind}`)}
       description={file?.name}
-      leading={
-        <MarkerFace
-          marker={{
-            ...feature,
-            color: solidColor(feature.color),
-            labelled: false,
-            selected: false,
-          }}
-        />
-      }
+      leading={<FeatureGlyph feature={feature} />}
       endIcon="chevron-right"
       onPress={onPress}
     />

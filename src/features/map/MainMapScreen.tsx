@@ -7,8 +7,13 @@ import type { LonLat } from '@core/model/geometry';
 import type { ViewInsets } from '@core/scene/extent';
 import { DrawingCard } from '@features/drawing/DrawingCard';
 import { DrawingOverlay } from '@features/drawing/DrawingOverlay';
+import { RegionPickerCard } from '@features/offline/RegionPickerCard';
+import { RegionPickerOverlay } from '@features/offline/RegionPickerOverlay';
+import { useStoredTileLayers } from '@features/offline/useStoredTiles';
+import { RecorderCard } from '@features/recording/RecorderCard';
 import { FoundPlaceCard } from '@features/search/FoundPlaceCard';
 import { LocationDeniedDialog } from '@features/shareLocation/LocationDeniedDialog';
+import { useWmsLayers } from '@features/wms/useWmsLayers';
 import { useMapGround } from '@state/mapBase';
 import { zoomIntoCluster } from '@state/mapCamera';
 import { useMapViewStore } from '@state/mapViewStore';
@@ -25,14 +30,14 @@ import { WelcomeCard } from './WelcomeCard';
 
 /** Room for a marker and its name beyond the outermost position. */
 const FIT_MARGIN_DP = 44;
-const NO_LAYERS = [] as const;
 
 export function MainMapScreen(): ReactElement {
   const safe = useSafeAreaInsets();
   const [footHeight, setFootHeight] = useState(0);
   const [choices, setChoices] = useState<FeatureListing[] | null>(null);
   const restingCamera = useMapViewStore((view) => view.settledViewport);
-  const ground = useMapGround(restingCamera, NO_LAYERS);
+  const ground = useMapGround(restingCamera, useStoredTileLayers());
+  const overlays = useWmsLayers();
 
   const top = safe.top + spacing.md;
   const right = safe.right + spacing.md;
@@ -57,8 +62,9 @@ export function MainMapScreen(): ReactElement {
 
   return (
     <View style={styles.screen}>
-      <LiveMap ground={ground} overlays={NO_LAYERS} onTap={tapMap} />
+      <LiveMap ground={ground} overlays={overlays} onTap={tapMap} />
       <DrawingOverlay />
+      <RegionPickerOverlay />
       <View
         style={[
           styles.status,
@@ -73,8 +79,10 @@ export function MainMapScreen(): ReactElement {
       >
         <MapFooter credits={ground.credits} />
         <WelcomeCard />
+        <RecorderCard />
         <FoundPlaceCard />
         <DrawingCard />
+        <RegionPickerCard />
       </View>
       <MapRail top={top} right={right} />
       <LocationDeniedDialog />

@@ -16,14 +16,12 @@ const LABEL_TOP_DP = (FACE_DP + MARKER_DP) / 2;
 const DOT_DP = 20;
 const SHAPE_GLYPHS = { point: null, line: 'vector-polyline', polygon: 'vector-square' } as const;
 
-type MarkerLook = Omit<SceneMarker, 'key' | 'position'>;
-
-export function markerHeightDp({ labelled }: MarkerLook): number {
+export function markerHeightDp({ labelled }: SceneMarker): number {
   return labelled ? LABEL_TOP_DP + LABEL_HEIGHT_DP : FACE_DP;
 }
 
 interface Props {
-  marker: MarkerLook;
+  marker: SceneMarker;
   /** Called when an image has arrived, since Android draws a marker from a snapshot. */
   onImageShown?: () => void;
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useLibrary } from '@state/libraryContents';
 import { useMapViewStore } from '@state/mapViewStore';
+import { useTrackStore } from '@state/recording/trackStore';
 import { ActionButton, BottomCard } from '@ui/kit';
 
 /** Tells a new user where to begin. It makes way for anything else that the map is doing. */
@@ -14,7 +15,8 @@ export function WelcomeCard(): ReactElement | null {
   const idle = useMapViewStore(
     ({ tool, sketches }) => !tool && Object.values(sketches).every((list) => list.length === 0),
   );
-  if (closed || !empty || !idle) return null;
+  const recording = useTrackStore((track) => track.session !== null);
+  if (closed || recording || !empty || !idle) return null;
   return (
     <BottomCard
       title={t('welcome.title')}
