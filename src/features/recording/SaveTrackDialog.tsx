@@ -1,5 +1,6 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import type { GeoFile } from '@core/model/library';
 import { geometryOfTrack } from '@core/recording/trackLine';
@@ -11,7 +12,7 @@ import { discardTrack, saveTrack, useTrackStore } from '@state/recording/trackSt
 import { useTargetFile } from '@state/targetFile';
 import { describeError } from '@ui/i18n/describeError';
 import { useFormat } from '@ui/i18n/useFormat';
-import { ActionButton, ConfirmDialog, DialogFrame, NoteBox, TextField } from '@ui/kit';
+import { ActionButton, ConfirmDialog, DialogFrame, IconAction, NoteBox, TextField } from '@ui/kit';
 
 import { TrackFigures } from './TrackFigures';
 
@@ -48,7 +49,6 @@ export function SaveTrackDialog({ session, onDismiss }: Props): ReactElement {
         onDismiss={onDismiss}
         actions={
           <>
-            <ActionButton destructive label={t('discard')} onPress={() => setStep('discard')} />
             <ActionButton label={t('back')} onPress={onDismiss} />
             <ActionButton
               mode="contained"
@@ -60,7 +60,14 @@ export function SaveTrackDialog({ session, onDismiss }: Props): ReactElement {
           </>
         }
       >
-        <TrackFigures session={session} />
+        <View style={styles.summary}>
+          <TrackFigures session={session} />
+          <IconAction
+            icon="trash-can-outline"
+            label={t('discard')}
+            onPress={() => setStep('discard')}
+          />
+        </View>
         {hasLine ? (
           <>
             <TextField
@@ -91,3 +98,5 @@ export function SaveTrackDialog({ session, onDismiss }: Props): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({ summary: { flexDirection: 'row', alignItems: 'center' } });
