@@ -8,6 +8,7 @@ import {
 } from '../../src/core/backupApi/ledger';
 import { anchorSchema, keySchema, manifestSchema } from '../../src/core/backupApi/manifest';
 import { refuseRequest } from '../../src/core/backupApi/problems';
+import { MIME_TYPES } from '../../src/core/model/library';
 import { safeFileStem } from '../../src/core/model/names';
 import type { Api } from '../http/api';
 import { acceptStreamedBodies, sendDownload } from '../http/transfers';
@@ -58,7 +59,7 @@ export async function addFileRoutes(api: Api): Promise<void> {
       const { format, bytes } = await assembleFile(account, revision);
       const fileName = `${safeFileStem(revision.name)}.${format}`;
       reply.header('etag', `"${revision.rev}"`);
-      return sendDownload(reply, fileName, 'application/octet-stream', bytes);
+      return sendDownload(reply, fileName, MIME_TYPES[format], bytes);
     },
   );
 

@@ -1,0 +1,1 @@
+export { DeletedFilesScreen as default } from '@features/backup/DeletedFilesScreen';
