@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 
@@ -11,9 +13,10 @@ import { refuseRequest } from '../../src/core/backupApi/problems';
 import { MIME_TYPES } from '../../src/core/model/library';
 import { safeFileStem } from '../../src/core/model/names';
 import type { Api } from '../http/api';
-import { acceptStreamedBodies, sendDownload } from '../http/transfers';
+import { acceptStreamedBodies, sendDownload, uploadOf } from '../http/transfers';
 import { commitEntry, ledgerOfAccount } from '../storage/sqlLedger';
 import { assembleFile } from '../wholeFiles/assembleFile';
+import { splitFile } from '../wholeFiles/splitFile';
 
 const MANIFEST_BYTES = 16 * 2 ** 20;
 
@@ -23,6 +26,11 @@ const anchor = z
   .optional()
   .transform((text) => text || null);
 const rev = keySchema.optional();
+const wholeFileQuery = z.object({
+  rev,
+  name: z.string().optional(),
+  parentId: keySchema.optional(),
+});
 
 export async function addFileRoutes(api: Api): Promise<void> {
   api.removeContentTypeParser('text/plain');
@@ -32,12 +40,19 @@ export async function addFileRoutes(api: Api): Promise<void> {
     '/files/:id',
     {
       bodyLimit: MANIFEST_BYTES,
-      schema: { params, querystring: z.object({ anchor }), body: manifestSchema },
+      schema: { params, querystring: wholeFileQuery.extend({ anchor }) },
     },
     async (request) => {
       const { account, params, query, body } = request;
-      const write = { id: params.id, over: readCondition(request), anchor: query.anchor };
-      return commitEntry(account, { ...write, manifest: body });
+      const over = readCondition(request);
+      // Only JSON is parsed, so any other body is still waiting to be read.
+      const sent = body === undefined ? await describeWholeFile(request, params.id, query) : body;
+      const manifest = manifestSchema.safeParse(sent);
+      if (!manifest.success) {
+        throw refuseRequest('invalid', { message: z.prettifyError(manifest.error) });
+      }
+      const write = { id: params.id, manifest: manifest.data, over, anchor: query.anchor };
+      return commitEntry(account, write);
     },
   );
 
@@ -79,6 +94,22 @@ export async function addFileRoutes(api: Api): Promise<void> {
     { schema: { querystring: z.object({ after, anchor }) } },
     ({ account, query }) => readLedgerChanges(ledgerOfAccount(account), query),
   );
+}
+
+/** A whole file keeps the entry's name and place, unless the query gives others. */
+async function describeWholeFile(
+  request: FastifyRequest,
+  id: string,
+  query: z.infer<typeof wholeFileQuery>,
+): Promise<z.input<typeof manifestSchema>> {
+  const head = await ledgerOfAccount(request.account).find(id);
+  return {
+    rev: query.rev ?? randomUUID(),
+    name: query.name ?? head?.name ?? id,
+    parentId: query.parentId ?? head?.parentId ?? null,
+    deleted: false,
+    ...(await splitFile(request.account, uploadOf(request))),
+  };
 }
 
 function readCondition({ headers }: FastifyRequest): { rev: string } | null {
