@@ -1,6 +1,6 @@
 import type { BackupQuestion } from '@core/sync/backupViews';
 
-import type { SqlDatabase } from '../../../database/sqlDatabase';
+import type { Sql, SqlDatabase } from '../../../database/sqlDatabase';
 import type { Library } from '../../../library/libraryHandle';
 import { openNodeConnection } from '../../../node/nodeConnection';
 import { memoryBlobs, openTestLibrary } from '../../../testing/testLibrary';
@@ -22,6 +22,9 @@ export interface World {
 const OWNER = { server: 'memory', accountId: 'account', email: 'forester@example.org' };
 const PAUSE_CHANCE = { network: 0.25, transaction: 0.15, query: 0.01 };
 
+// Making the tables and preparing their statements anew would be a fifth of a seed's cost.
+const spareConnections: Sql[] = [];
+
 /**
  * The real engine on real SQLite. Its task can stop at any request, answer, transaction or query,
  * and only one phone moves at a time, so a seed alone decides how they interleave.
@@ -34,7 +37,7 @@ export class SimulatedPhone {
   /** Runs whenever the task in hand goes on. */
   onResume: (() => Promise<void>) | null = null;
 
-  private readonly connection = openNodeConnection(':memory:');
+  private readonly connection = spareConnections.pop() ?? openNodeConnection(':memory:');
   private readonly blobs = memoryBlobs();
   private resume: (() => void) | null = null;
   private stopped = { resolve: (): void => {}, reject: (_error: unknown): void => {} };
@@ -106,8 +109,12 @@ export class SimulatedPhone {
     });
   }
 
-  close(): void {
-    this.connection.close();
+  async retire(): Promise<void> {
+    const tables = await this.connection.all<{ name: string }>(
+      `SELECT name FROM sqlite_schema WHERE type = 'table'`,
+    );
+    for (const { name } of tables) await this.connection.run(`DELETE FROM ${name}`);
+    spareConnections.push(this.connection);
   }
 
   private async pause(kind: keyof typeof PAUSE_CHANCE): Promise<void> {
