@@ -56,8 +56,7 @@ export async function changeSession(
   service: BackupService,
   session: BackupSession | null,
 ): Promise<void> {
-  await keepBackupSession(session);
-  await linkSession(service, session);
+  await Promise.all([keepBackupSession(session), linkSession(service, session)]);
 }
 
 export async function refreshBackupStatus(service: BackupService): Promise<void> {

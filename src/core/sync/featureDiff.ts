@@ -32,14 +32,20 @@ function sameGeometry(a: Geometry, b: Geometry): boolean {
 }
 
 function sameRun(a: VertexRun, b: VertexRun): boolean {
-  // Object.is, since a missing elevation or time is NaN.
-  return sameItems(a.xyz, b.xyz, Object.is) && sameItems(a.times ?? [], b.times ?? [], Object.is);
+  return sameNumbers(a.xyz, b.xyz) && sameNumbers(a.times ?? [], b.times ?? []);
 }
 
-function sameItems<T>(a: ArrayLike<T>, b: ArrayLike<T>, same: (x: T, y: T) => boolean): boolean {
+/** A plain loop, since a track has hundreds of thousands. A missing elevation or time is NaN. */
+function sameNumbers(a: ArrayLike<number>, b: ArrayLike<number>): boolean {
   if (a.length !== b.length) return false;
-  for (let index = 0; index < a.length; index++) {
-    if (!same(a[index] as T, b[index] as T)) return false;
+  for (let index = 0, length = a.length; index < length; index++) {
+    const x = a[index];
+    const y = b[index];
+    if (x !== y && (x === x || y === y)) return false;
   }
   return true;
+}
+
+function sameItems<T>(a: T[], b: T[], same: (x: T, y: T) => boolean): boolean {
+  return a.length === b.length && a.every((item, index) => same(item, b[index] as T));
 }

@@ -24,6 +24,9 @@ export function mergeFeature({ base, local, remote }: FeatureVersions): FeatureM
     const rescued = base !== null && left !== null && differingFields(base, left).length > 0;
     return { merged: !base || rescued ? left : null, twin: null, rescued };
   }
+  if (differingFields(local, remote).length === 0)
+    return { merged: remote, twin: null, rescued: false };
+
   // Merging in both directions gives one result exactly when nothing clashes.
   const merged = base ? overlay(base, remote, local) : remote;
   const twin = base ? overlay(base, local, remote) : local;

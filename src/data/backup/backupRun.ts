@@ -10,7 +10,7 @@ import { confirmBase, forgetServerState, readFeed } from './changeFeed';
 import { listEntryIds, listUnsettledIds, readRecord } from './entryRecords';
 import { nameOfEntry, readEntry } from './entryVersions';
 import { readLibraryShape } from './localRows';
-import { takeStep } from './runSteps';
+import { takeStep, unmarkConflict } from './runSteps';
 import { sendPending } from './uploads';
 
 export interface RunReport {
@@ -79,6 +79,7 @@ async function runPass(
       if (stored.pending) return;
       if (stored.doubted) await confirmBase(context, stored);
       const { local, record, plan } = await readEntry(context, id);
+      if (record.conflict && plan.action !== 'conflict') await unmarkConflict(context, record);
       const format = (local ?? record.remote)?.format ?? 'folder';
       planned.push({ id, format, action: plan.action, approved: record.deletionApproved });
     });

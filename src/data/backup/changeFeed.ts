@@ -20,7 +20,8 @@ export async function readFeed({ library: { db }, remote, pace }: BackupContext)
       for (const change of page.changes) {
         await pace();
         const record = await readRecord(tx, change.id);
-        if (isNewer(change, record.remote)) await writeRecord(tx, { ...record, remote: change });
+        if (!isNewer(change, record.remote)) continue;
+        await writeRecord(tx, { ...record, remote: change, aside: null });
       }
       await tx.run('UPDATE backup_account SET cursor = ?', [page.cursor]);
       await raiseAnchor(tx, last.anchor);

@@ -110,7 +110,10 @@ async function compare(
 ): Promise<Comparison> {
   const summary = emptySummary();
   for await (const page of walkFeatures(db, documents, pace)) {
-    for (const versions of page) tallyFeature(summary, versions.id, versions);
+    for (const versions of page) {
+      await pace();
+      tallyFeature(summary, versions.id, versions);
+    }
   }
   const differs = async (before: DocumentId | null, after: DocumentId | null): Promise<boolean> =>
     before !== null &&

@@ -22,7 +22,7 @@ export interface EntryRecord {
   pending: Pick<EntryWrite, 'manifest' | 'over'> | null;
   snapshot: ContentSnapshot | null;
   conflict: Omit<ConflictListing, 'id'> | null;
-  /** The local state that the server's history holds as an aside. */
+  /** The local state that was last stored as an aside. A later head lets that expire, so it ends this. */
   aside: EntryState | null;
   deletionApproved: boolean;
 }
@@ -53,7 +53,15 @@ export async function readRecord(sql: Sql, id: string): Promise<EntryRecord> {
 /** A new base ends whatever was asked or agreed about the old one. */
 export function withBase(record: EntryRecord, base: Revision | null): EntryRecord {
   const lineage = base ? [...new Set([base.rev, ...record.lineage])].slice(0, LINEAGE_LENGTH) : [];
-  return { ...record, base, lineage, doubted: false, conflict: null, deletionApproved: false };
+  return {
+    ...record,
+    base,
+    lineage,
+    doubted: false,
+    conflict: null,
+    aside: null,
+    deletionApproved: false,
+  };
 }
 
 /** Stores the record with all that follows from it: the file's state and the blobs to spare. */

@@ -2,6 +2,7 @@ import type { BackupContext } from './backupContext';
 import { backupError } from './backupErrors';
 import { changeEntry, removeEntry } from './downloads';
 import { withBase, writeRecord } from './entryRecords';
+import type { EntryRecord } from './entryRecords';
 import type { Entry } from './entryVersions';
 import { announceChange } from './localRows';
 import { uploadAside, uploadEntry, uploadTombstone } from './uploads';
@@ -35,6 +36,14 @@ export async function takeStep(context: BackupContext, entry: Entry): Promise<bo
     case 'tooNew':
       throw backupError('newerFormat');
   }
+}
+
+export async function unmarkConflict(
+  { library }: BackupContext,
+  record: EntryRecord,
+): Promise<void> {
+  await library.db.transaction((tx) => writeRecord(tx, { ...record, conflict: null }));
+  announceChange(library);
 }
 
 async function markConflict(context: BackupContext, entry: Entry): Promise<Entry> {
