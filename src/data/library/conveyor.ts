@@ -10,16 +10,23 @@ import { insertRows, type NewRow } from './featureRows';
 /** Appends features of one document to another, inside the caller's transaction. */
 export type Conveyor = (tx: Sql, features: SourcedFeature[]) => Promise<void>;
 
+export interface Carrying {
+  /** The feature as a row of the target document. */
+  rowOf(feature: SourcedFeature): NewRow;
+  /** The attachments that those rows use, which the target must get too. */
+  carried: Map<string, BlobHash>;
+}
+
 /**
  * Prepares to copy features with their styles and attachments, and adds the source's fields to the
  * target: all of them, or only those that `onlyValues` fills.
  */
-export async function openConveyor(
+export async function prepareCarrying(
   sql: Sql,
   fromId: DocumentId,
   toId: DocumentId,
   onlyValues?: MetaValues,
-): Promise<Conveyor> {
+): Promise<Carrying> {
   const from = await readDocumentHead(sql, fromId);
   const to = await readDocumentHead(sql, toId);
   const fields = from.fields.filter(({ key }) => !onlyValues || Object.hasOwn(onlyValues, key));
@@ -38,13 +45,19 @@ export async function openConveyor(
     return newPath;
   });
 
+  const rowOf = (feature: SourcedFeature): NewRow => {
+    if (feature.source === null) return feature;
+    const { source, stale } = carry(feature.source);
+    return { ...feature, source, edited: [...new Set([...feature.edited, ...stale])] };
+  };
+  return { rowOf, carried };
+}
+
+export async function openConveyor(...args: Parameters<typeof prepareCarrying>): Promise<Conveyor> {
+  const { rowOf, carried } = await prepareCarrying(...args);
+  const [, , toId] = args;
   return async (tx, features) => {
-    const rows = features.map((feature): NewRow => {
-      if (feature.source === null) return feature;
-      const { source, stale } = carry(feature.source);
-      return { ...feature, source, edited: [...new Set([...feature.edited, ...stale])] };
-    });
-    await insertRows(tx, toId, rows);
+    await insertRows(tx, toId, features.map(rowOf));
     await addAttachments(tx, toId, carried);
     carried.clear();
   };

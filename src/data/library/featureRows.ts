@@ -36,13 +36,14 @@ export async function insertRows(tx: Sql, documentId: DocumentId, rows: NewRow[]
     offsets[index + 1],
   ]);
   await tx.run(
-    `INSERT INTO features (key, document_id, id, edited, created_at, kind, name, folded_name, color,
+    `WITH batch AS MATERIALIZED (SELECT key, jsonb(value) AS value FROM json_each(?))
+     INSERT INTO features (key, document_id, id, edited, created_at, kind, name, folded_name, color,
        icon_id, photos, meta, description, geometry)
      SELECT ? + key, ?, value ->> 0, value -> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5,
        value ->> 6, value ->> 7, value -> 8, value -> 9, value ->> 10,
        substr(?, 1 + (value ->> 11), (value ->> 12) - (value ->> 11))
-     FROM json_each(?)`,
-    [firstKey, documentId, bytes, JSON.stringify(values)],
+     FROM batch`,
+    [JSON.stringify(values), firstKey, documentId, bytes],
   );
   if (rows.some((row) => row.source)) {
     await tx.run(

@@ -4,8 +4,8 @@ import { AppError } from '@core/model/appError';
 import { idAfter } from '@core/model/featureIds';
 import { checkName, createNamer } from '@core/model/names';
 
-import { openConveyor } from '../library/conveyor';
-import { stageDocument } from '../library/documentRows';
+import { prepareCarrying } from '../library/conveyor';
+import { addAttachments, stageDocument } from '../library/documentRows';
 import { pageSourcedFeatures } from '../library/featurePages';
 import { addFile } from '../library/fileActions';
 import {
@@ -15,6 +15,7 @@ import {
   type StoredFile,
 } from '../library/fileRows';
 import type { Library } from '../library/libraryHandle';
+import { createRowBatcher } from '../library/rowBatcher';
 
 /** A new KML file with copies of all the sources' features. A repeated name gets " (2)". */
 export async function mergeFiles(
@@ -50,26 +51,27 @@ function copyFeatures(
 ): Promise<StoredFile> {
   return stageDocument(library, async (documentId) => {
     checkName(place.name);
-    const pace = createPace(job.signal);
+    const batches = createRowBatcher(library, documentId, createPace(job.signal));
     const total = sources.reduce((sum, file) => sum + file.featureCount, 0);
     const advance = countProgress(total, job.onProgress);
     const [firstId, createdAt] = [library.newId(), library.now()];
     let copied = 0;
 
     for (const source of sources) {
-      const convey = await openConveyor(library.db, source.documentId, documentId);
+      const { rowOf, carried } = await prepareCarrying(library.db, source.documentId, documentId);
       for await (const page of pageSourcedFeatures(library.db, source.documentId)) {
         for (const feature of page) {
           const name = rename(feature.name);
           if (name !== feature.name) feature.edited.push('name');
           Object.assign(feature, { name, createdAt, id: idAfter(firstId, copied++) });
+          await batches.add([rowOf(feature)]);
         }
-        await pace();
-        await library.db.transaction((tx) => convey(tx, page));
         advance(page.length);
       }
+      await addAttachments(library.db, documentId, carried);
       await requireUnchanged(library.db, source);
     }
+    await batches.finish();
     return addFile(library, place, { documentId, format: 'kml' });
   });
 }

@@ -1,7 +1,7 @@
 import type { Pace } from '@core/async/job';
 import { streamBytes, streamSource, type ByteStream } from '@core/bytes/byteSource';
 import { isKmlPath } from '@core/archive/openPackage';
-import type { Attachments, DocumentSummary, ReadFeature } from '@core/document/documentTypes';
+import type { Attachments, DocumentSummary } from '@core/document/documentTypes';
 import { readDocument } from '@core/document/readDocument';
 import type { BlobHash, Photo } from '@core/model/feature';
 import type { FeatureIdentity } from '@core/model/featureIds';
@@ -9,8 +9,8 @@ import type { FeatureIdentity } from '@core/model/featureIds';
 import { describePhoto } from '../blobs/imageFacts';
 import type { Sql } from '../database/sqlDatabase';
 import { addAttachments, writeFields, type DocumentId } from '../library/documentRows';
-import { insertRows, type NewRow } from '../library/featureRows';
 import type { Library } from '../library/libraryHandle';
+import { createRowBatcher } from '../library/rowBatcher';
 
 export interface StagingInput {
   path: string;
@@ -27,10 +27,6 @@ export interface StagingResult extends Pick<DocumentSummary, 'format' | 'undrawn
   featureCount: number;
 }
 
-/** A commit waits for the disk, so features are gathered up to one of these. */
-const COMMIT_ROWS = 500;
-const COMMIT_WEIGHT = 512 * 1024;
-
 /** Reads a document into the empty, unattached `documentId`. Imports and downloads both end here. */
 export async function fillDocument(
   library: Library,
@@ -40,31 +36,14 @@ export async function fillDocument(
 ): Promise<StagingResult> {
   const reader = readDocument(readerInput(library, input), pace);
   const ids: string[] = [];
-  let rows: NewRow[] = [];
-  let weight = 0;
-  // SQLite stores one batch on its own thread while the next is being read.
-  let storing: Promise<void> = Promise.resolve();
-  const commit = async (): Promise<void> => {
-    const batch = rows;
-    [rows, weight] = [[], 0];
-    await storing;
-    storing = library.db.transaction((tx) => insertRows(tx, documentId, batch));
-    void Promise.allSettled([storing]);
-  };
-
+  const batches = createRowBatcher(library, documentId, pace);
   let step = await reader.next();
   for (; !step.done; step = await reader.next()) {
-    for (const feature of step.value) {
-      const row = Object.assign(feature, input.nextIdentity());
-      ids.push(row.id);
-      rows.push(row);
-      weight += weigh(feature);
-      if (rows.length >= COMMIT_ROWS || weight >= COMMIT_WEIGHT) await commit();
-    }
-    await pace();
+    const rows = step.value.map((feature) => Object.assign(feature, input.nextIdentity()));
+    for (const { id } of rows) ids.push(id);
+    await batches.add(rows);
   }
-  await commit();
-  await storing;
+  await batches.finish();
 
   const summary = step.value;
   const original = summary.format === 'gpx' ? await input.keep(input.open()) : null;
@@ -73,11 +52,6 @@ export async function fillDocument(
     await storeSummary(tx, documentId, summary, input.stored, ids);
   });
   return { format: summary.format, undrawn: summary.undrawn, featureCount: ids.length };
-}
-
-function weigh({ lead, source, geometry }: ReadFeature): number {
-  if (source !== null) return source.length + (lead?.length ?? 0);
-  return geometry.reduce((sum, part) => sum + part.run.xyz.byteLength, 0);
 }
 
 function readerInput(library: Library, input: StagingInput): Parameters<typeof readDocument>[0] {
