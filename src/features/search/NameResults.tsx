@@ -1,22 +1,16 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { FeatureKind } from '@core/model/geometry';
+import { FeatureGlyph } from '@features/library/FeatureGlyph';
 import { showFoundFeature } from '@state/foundPlaceStore';
 import { attempt } from '@state/noticeStore';
 import { useSearchStore, type NameMatch } from '@state/searchStore';
-import { goBack, ListRow, RowGroup, SectionHeading, type IconName } from '@ui/kit';
+import { goBack, ListRow, RowGroup, SectionHeading } from '@ui/kit';
 
 import { Footnote } from './Footnote';
 
 /** Few enough to leave the addresses in sight above the keyboard. */
 const FIRST_NAMES = 4;
-
-const ICONS: Record<FeatureKind, IconName> = {
-  point: 'map-marker',
-  line: 'vector-polyline',
-  polygon: 'vector-polygon',
-};
 
 function pick(match: NameMatch): void {
   void attempt(() => showFoundFeature(match).then(goBack));
@@ -40,7 +34,7 @@ export function NameResults(): ReactElement | null {
           {(isFolded ? matches.slice(0, FIRST_NAMES) : matches).map((match) => (
             <ListRow
               key={`${match.fileId} ${match.id}`}
-              icon={ICONS[match.kind]}
+              leading={<FeatureGlyph feature={match} />}
               label={match.name}
               description={match.fileName}
               onPress={() => pick(match)}
