@@ -38,7 +38,7 @@ export function vertexHandles(app: Device): Locator {
 
 /** In the open save dialog. */
 export async function saveToNewFile(app: Device, file: string): Promise<void> {
-  await app.button('Save to').click();
+  await app.button(/^Save to:/).click();
   await inDialog(app, 'New KML file').click();
   const prompt = app.page.getByRole('dialog', { name: 'New KML file' });
   await prompt.getByRole('textbox').fill(file);

@@ -82,7 +82,6 @@ function checkCrossing(draft: ShapeDraft | null): void {
 
 function showDraft(draft: ShapeDraft | null, selected: VertexAddress | null = null): void {
   useDrawStore.setState({ draft, selected, drag: null, layout: layOut(draft, selected) });
-  useMapViewStore.getState().setSketches(TOOL_ID, draft ? sketchDraft(draft) : []);
   checkCrossing(draft);
 }
 
@@ -115,6 +114,12 @@ function fitDraft({ geometry }: ShapeDraft): void {
   const extent = extentOfGeometry(geometry);
   if (extent) useMapViewStore.getState().fitExtent(extent);
 }
+
+// The map redraws when a drag starts and ends, but not for the frames between.
+useDrawStore.subscribe(({ draft, drag }, previous) => {
+  if (draft?.geometry === previous.draft?.geometry && !drag === !previous.drag) return;
+  useMapViewStore.getState().setSketches(TOOL_ID, draft ? sketchDraft(draft, drag) : []);
+});
 
 useMapViewStore.subscribe(({ tool, settledViewport }, previous) => {
   const { draft, selected, drag } = useDrawStore.getState();

@@ -28,7 +28,7 @@ function Band({
   return <View style={[styles.band, place]} />;
 }
 
-/** The dragged vertex and its two edges. The map redraws the shape only when the drag ends. */
+/** The dragged vertex and its two edges. The map draws the rest of the shape. */
 export function DragPreview({ viewport }: { viewport: Viewport }): ReactElement | null {
   const drag = useDrawStore((state) => state.drag);
   const geometry = useDrawStore((state) => state.draft?.geometry);

@@ -4,13 +4,14 @@ import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import type { ShapeHandle } from '@core/drawing/handleLayout';
+import { isWaypoint } from '@core/drawing/shapeDraft';
 import { sameAddress } from '@core/drawing/shapeEdits';
 import type { ViewPoint } from '@core/scene/viewport';
 import { pressHandle } from '@state/drawActions';
 import { useDrawStore } from '@state/drawStore';
 import { TOUCH_TARGET_DP } from '@ui/theme';
 
-import { HandleDot } from './HandleDot';
+import { HandleDot, type DotLook } from './HandleDot';
 import { createHandleGesture } from './handleGesture';
 
 /** A thumb-sized square around a point, with its child in the middle. */
@@ -25,7 +26,11 @@ export const VertexHandle = memo(function VertexHandle({
 }): ReactElement {
   const { t } = useTranslation('drawing');
   const isVertex = handle.role === 'vertex';
-  const isSelected = useDrawStore((state) => isVertex && sameAddress(handle, state.selected));
+  const look = useDrawStore(({ draft, drag, selected }): DotLook | null => {
+    if (drag && (!isVertex || (drag.before && sameAddress(handle, drag)))) return null;
+    const isActive = sameAddress(handle, selected) || (draft && isWaypoint(draft.geometry));
+    return isVertex && isActive ? 'active' : handle.role;
+  });
   const gesture = useMemo(() => createHandleGesture(handle), [handle]);
   return (
     <GestureDetector gesture={gesture}>
@@ -42,7 +47,7 @@ export const VertexHandle = memo(function VertexHandle({
         collapsable={false}
         style={touchAreaAt(handle)}
       >
-        <HandleDot look={isSelected ? 'active' : handle.role} />
+        {look && <HandleDot look={look} />}
       </View>
     </GestureDetector>
   );
