@@ -19,6 +19,7 @@ export class FaultyNetwork {
   faultRate = 0;
   requestCount = 0;
 
+  private readonly authors = new Map<string, string | null>();
   private readonly direct = this.server.remoteFor();
   private readonly late: (() => Promise<unknown>)[] = [];
   private readonly nextFault: () => keyof typeof FAULTS;
@@ -32,7 +33,7 @@ export class FaultyNetwork {
   }
 
   /** `pause` is awaited before a request arrives and before its answer does. */
-  remoteFor(pause: () => Promise<void>): BackupRemote {
+  remoteFor(phoneName: string, pause: () => Promise<void>): BackupRemote {
     const { direct } = this;
     const send = async <T>(deliver: () => Promise<T>, garble?: () => T): Promise<T> => {
       this.requestCount++;
@@ -51,7 +52,7 @@ export class FaultyNetwork {
       return answer.value;
     };
     return {
-      commit: (write) => send(() => this.commit(write)),
+      commit: (write) => send(() => this.commit(phoneName, write)),
       listChanges: (query) => send(() => direct.listChanges(query)),
       getRevision: (id, rev) => send(() => direct.getRevision(id, rev)),
       listHistory: (id) => send(() => direct.listHistory(id)),
@@ -74,8 +75,20 @@ export class FaultyNetwork {
     return deliver !== undefined;
   }
 
-  private async commit(write: EntryWrite): Promise<Revision> {
-    const revision = await this.direct.commit(write);
+  /** Who wrote the head. Null if they were once told that this write had failed, as a late copy of it had not. */
+  authorOfHead(id: string): string | null {
+    const head = this.server
+      .revisionsOf()
+      .findLast((revision) => revision.id === id && !revision.aside);
+    return (head && this.authors.get(head.rev)) ?? null;
+  }
+
+  private async commit(phoneName: string, write: EntryWrite): Promise<Revision> {
+    if (!this.authors.has(write.manifest.rev)) this.authors.set(write.manifest.rev, phoneName);
+    const revision = await this.direct.commit(write).catch((error: unknown) => {
+      this.authors.set(write.manifest.rev, null);
+      throw error;
+    });
     const { id, rev, name, seq, parts, deleted, aside, parentId } = revision;
     if (this.tagsOfRev.has(rev)) return revision;
     const main = parts['doc.kml'] ?? parts['doc.gpx'];

@@ -45,6 +45,7 @@ export async function simulateSeed(seed: number, print?: (line: string) => void)
     ledger,
     network: new FaultyNetwork(dice, ledger, log),
     pauseRate: 0,
+    wasRestored: false,
     log,
   };
   const phones = ['A', 'B', 'C'].map((name) => new SimulatedPhone(name, world));
@@ -97,6 +98,7 @@ async function runAmok(world: World, phones: SimulatedPhone[]): Promise<void> {
       if (mishap === 'copyServer') copies.push(server.snapshot());
       if (mishap === 'restoreServer') server.restore(dice.pick(copies));
       if (mishap === 'emptyServer') server.restore();
+      world.wasRestored ||= mishap === 'restoreServer' || mishap === 'emptyServer';
       if (mishap === 'toggleQuota') server.quotaBytes = server.quotaBytes > 0 ? 0 : Infinity;
       if (mishap === 'jumpClocks') {
         phone.clock += (dice.below(2000) - 1000) * DAY_MS;

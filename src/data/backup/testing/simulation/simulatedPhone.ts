@@ -1,3 +1,5 @@
+import assert from 'node:assert/strict';
+
 import type { BackupQuestion } from '@core/sync/backupViews';
 
 import type { Sql, SqlDatabase } from '../../../database/sqlDatabase';
@@ -16,6 +18,7 @@ export interface World {
   network: FaultyNetwork;
   /** Scales how often a phone stops in mid-task to let others act. */
   pauseRate: number;
+  wasRestored: boolean;
   log(line: string): void;
 }
 
@@ -76,12 +79,19 @@ export class SimulatedPhone {
         onProgress: () => {},
         onNotice: (notice) => {
           log(`  ${this.name} is told ${JSON.stringify(notice)}`);
+          if (notice.kind === 'conflict' && !this.world.wasRestored) {
+            assert.notEqual(
+              network.authorOfHead(notice.id),
+              this.name,
+              'A phone conflicts with itself',
+            );
+          }
           if (notice.kind === 'overruled' && notice.what === 'name')
             ledger.noteOverwritten(tagsIn(notice.localName));
         },
       },
     );
-    const remote = network.remoteFor(() => this.pause('network'));
+    const remote = network.remoteFor(this.name, () => this.pause('network'));
     this.engine.connect({ owner: OWNER, openRemote: () => remote });
     return this;
   }
