@@ -7,6 +7,7 @@ import { coordinateText, placeShareText } from '@core/coordinates/coordinateText
 import { listFieldsFor, valueTextOf } from '@core/detail/fieldValues';
 import { centreOfShape } from '@core/geometry/centreOfShape';
 import { measureGeometry } from '@core/geometry/measure';
+import { readVertex } from '@core/geometry/vertices';
 import type { Feature, MetaValues } from '@core/model/feature';
 import type { Geometry } from '@core/model/geometry';
 import type { MetaField } from '@core/model/library';
@@ -16,6 +17,10 @@ import { usePreferences } from '@state/preferencesStore';
 import { useFormatters } from '@state/useFormatters';
 import { ListRow, RowGroup, SectionHeading } from '@ui/kit';
 import { radius, spacing, useAppTheme } from '@ui/theme';
+
+import { useShortList } from './useShortList';
+
+const FIELDS_SHOWN = 8;
 
 export function MeasuresSection({ geometry }: { geometry: Geometry }): ReactElement | null {
   const { t } = useTranslation();
@@ -53,16 +58,22 @@ export function MeasuresSection({ geometry }: { geometry: Geometry }): ReactElem
 export function PositionSection({ feature }: { feature: Feature }): ReactElement {
   const { t } = useTranslation();
   const format = usePreferences((preferences) => preferences.coordFormat);
-  const place = useMemo(() => centreOfShape(feature.geometry), [feature.geometry]);
+  const { kind, geometry } = feature;
+  const place = useMemo(() => {
+    const line = kind === 'line' && geometry.find((part) => part.kind === kind);
+    return line ? readVertex(line.run, 0) : centreOfShape(geometry);
+  }, [kind, geometry]);
   const share = (): Promise<void> => shareCoordinates(placeShareText(feature.name, place, format));
   return (
     <>
-      <SectionHeading
-        title={t(feature.kind === 'point' ? 'detail:position.point' : 'detail:position.shape')}
-      />
+      <SectionHeading title={t(`detail:position.${kind}`)} />
       <RowGroup>
-        <Fact label={t('detail:position.decimal')} value={coordinateText(place, 'decimal')} />
-        <Fact label={t('detail:position.dms')} value={coordinateText(place, 'dms')} />
+        <Fact
+          stacked
+          label={t('detail:position.decimal')}
+          value={coordinateText(place, 'decimal')}
+        />
+        <Fact stacked label={t('detail:position.dms')} value={coordinateText(place, 'dms')} />
         <ListRow
           icon="share-variant-outline"
           label={t('detail:position.share')}
@@ -78,26 +89,28 @@ export function FieldsSection(props: {
   meta: MetaValues;
 }): ReactElement | null {
   const { t } = useTranslation();
-  const fields = listFieldsFor(props.schema, props.meta);
-  if (fields.length === 0) return null;
+  const { shown, moreButton } = useShortList(listFieldsFor(props.schema, props.meta), FIELDS_SHOWN);
+  if (shown.length === 0) return null;
   return (
     <>
       <SectionHeading title={t('detail:fields.title')} />
       <RowGroup>
-        {fields.map(({ key, label }) => (
+        {shown.map(({ key, label }) => (
           <Fact key={key} label={label} value={valueTextOf(props.meta, key)} />
         ))}
+        {moreButton}
       </RowGroup>
     </>
   );
 }
 
 /** The value sits beside its label, or below it where the two do not fit. */
-function Fact({ label, value }: { label: string; value: string }): ReactElement {
+function Fact(props: { label: string; value: string; stacked?: boolean }): ReactElement {
+  const { label, value, stacked } = props;
   const { t } = useTranslation();
   const muted = { color: useAppTheme().colors.onSurfaceVariant };
   return (
-    <View accessible testID={`fact ${label}`} style={styles.fact}>
+    <View accessible testID={`fact ${label}`} style={[styles.fact, !stacked && styles.sideBySide]}>
       <Text variant="bodyMedium" style={[styles.shrink, muted]}>
         {label}
       </Text>
@@ -123,14 +136,13 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     borderRadius: radius.md,
   },
-  fact: {
+  fact: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  sideBySide: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.lg,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
   },
   shrink: { flexShrink: 1, maxWidth: '100%' },
 });

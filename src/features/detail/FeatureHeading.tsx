@@ -14,7 +14,13 @@ function openingOf(text: string): string {
   return [...text.slice(0, 600).split('\n', 6).join('\n')].slice(0, 280).join('');
 }
 
-export function FeatureHeading({ feature }: { feature: Feature }): ReactElement {
+export function FeatureHeading({
+  feature,
+  fileName,
+}: {
+  feature: Feature;
+  fileName: string;
+}): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const [expanded, setExpanded] = useState(false);
@@ -28,9 +34,14 @@ export function FeatureHeading({ feature }: { feature: Feature }): ReactElement 
     <View style={styles.heading}>
       <View style={styles.title}>
         <FeatureGlyph feature={feature} sizeDp={48} />
-        <Text variant="headlineSmall" role="heading" selectable style={styles.name}>
-          {feature.name.trim() || t('library:unnamed')}
-        </Text>
+        <View style={styles.name}>
+          <Text variant="headlineSmall" role="heading" selectable>
+            {feature.name.trim() || t('library:unnamed')}
+          </Text>
+          <Text variant="bodyMedium" style={{ color: colors.onSurfaceVariant }}>
+            {t(`library:kind.${feature.kind}`)} · {fileName}
+          </Text>
+        </View>
       </View>
       {description !== '' && (
         <Text variant="bodyLarge" selectable style={{ color: colors.onSurfaceVariant }}>
@@ -49,7 +60,7 @@ export function FeatureHeading({ feature }: { feature: Feature }): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  heading: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+  heading: { gap: spacing.md, paddingHorizontal: spacing.lg },
   title: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   name: { flex: 1 },
   more: { alignSelf: 'flex-start', marginLeft: -spacing.md, marginVertical: -spacing.sm },

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,7 +6,7 @@ import type { Feature } from '@core/model/feature';
 import type { GeoFile } from '@core/model/library';
 import { openFeatureOnMap, returnToMap } from '@features/library/goToMap';
 import { TargetFilePicker } from '@features/library/TargetFilePicker';
-import { deleteWithUndo, moveToFile } from '@state/detailActions';
+import { deleteWithUndo } from '@state/detailActions';
 import { editShape } from '@state/drawStore';
 import { setVisibility } from '@state/libraryActions';
 import { attempt } from '@state/noticeStore';
@@ -23,9 +22,10 @@ interface Props {
   feature: Feature;
   file: GeoFile;
   onEdit: () => void;
+  onMove: (target: GeoFile) => void;
 }
 
-export function FeatureOverview({ feature, file, onEdit }: Props): ReactElement {
+export function FeatureOverview({ feature, file, onEdit, onMove }: Props): ReactElement {
   const { t } = useTranslation();
   const [moving, setMoving] = useState(false);
   const { editable } = file;
@@ -38,14 +38,8 @@ export function FeatureOverview({ feature, file, onEdit }: Props): ReactElement 
   }
 
   async function remove(): Promise<void> {
-    await deleteWithUndo(feature);
     goBack();
-  }
-
-  async function move(target: GeoFile): Promise<void> {
-    setMoving(false);
-    const { fileId, id } = await moveToFile(feature, target);
-    router.setParams({ fileId, id });
+    await deleteWithUndo(feature);
   }
 
   const actions = (
@@ -91,14 +85,8 @@ export function FeatureOverview({ feature, file, onEdit }: Props): ReactElement 
   );
 
   return (
-    <ScreenFrame
-      scroll
-      title={t(`library:kind.${feature.kind}`)}
-      subtitle={file.name}
-      actions={actions}
-      footer={footer}
-    >
-      <FeatureHeading feature={feature} />
+    <ScreenFrame scroll title="" actions={actions} footer={footer}>
+      <FeatureHeading feature={feature} fileName={file.name} />
       <MeasuresSection geometry={feature.geometry} />
       <PhotoSection feature={feature} editable={editable} />
       <FieldsSection schema={file.metadataSchema} meta={feature.meta} />
@@ -112,7 +100,7 @@ export function FeatureOverview({ feature, file, onEdit }: Props): ReactElement 
         <TargetFilePicker
           title={t('detail:moveToFile')}
           excludeId={file.id}
-          onPick={(target) => attempt(() => move(target))}
+          onPick={onMove}
           onDismiss={() => setMoving(false)}
         />
       )}

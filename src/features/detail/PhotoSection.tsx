@@ -11,6 +11,7 @@ import { ActionSheet, ListRow, NoteBox, RowGroup, SectionHeading } from '@ui/kit
 import { radius, spacing, useAppTheme } from '@ui/theme';
 
 import { PhotoPager } from './PhotoPager';
+import { useShortList } from './useShortList';
 
 interface Props {
   feature: Feature;
@@ -24,6 +25,7 @@ export function PhotoSection({ feature, editable }: Props): ReactElement | null 
   const [adding, setAdding] = useState(false);
   const [viewedIndex, setViewedIndex] = useState<number | null>(null);
   const { photos } = feature;
+  const { shown, moreButton } = useShortList(photos, MAX_PHOTOS);
   const full = photos.length >= MAX_PHOTOS;
   if (!editable && photos.length === 0) return null;
 
@@ -68,7 +70,7 @@ export function PhotoSection({ feature, editable }: Props): ReactElement | null 
         </RowGroup>
       ) : (
         <View style={styles.grid}>
-          {photos.map(({ blob }, index) => (
+          {shown.map(({ blob }, index) => (
             <Tile
               key={blob}
               label={t('detail:photos.numbered', { number: index + 1, total: photos.length })}
@@ -80,6 +82,7 @@ export function PhotoSection({ feature, editable }: Props): ReactElement | null 
           {editable && !full && addTile}
         </View>
       )}
+      {moreButton}
       {editable && full && (
         <NoteBox text={t('detail:photos.full', { max: MAX_PHOTOS })} style={styles.note} />
       )}

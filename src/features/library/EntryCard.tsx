@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text, TouchableRipple } from 'react-native-paper';
+import { Icon, Text, TouchableRipple } from 'react-native-paper';
 
 import { radius, spacing, useAppTheme } from '@ui/theme';
 
@@ -56,6 +56,15 @@ export function EntryCard({ name, checked, ...card }: Props): ReactElement {
                 </Text>
                 <View style={styles.facts}>{card.children}</View>
               </View>
+              {checked !== undefined && !card.faded && (
+                <View style={styles.tick}>
+                  <Icon
+                    source={checked ? 'check-circle' : 'circle-outline'}
+                    size={24}
+                    color={checked ? colors.primary : colors.outline}
+                  />
+                </View>
+              )}
             </View>
           </TouchableRipple>
           {card.actions}
@@ -86,6 +95,7 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.md,
     paddingVertical: spacing.sm,
   },
+  tick: { paddingRight: spacing.md },
   name: { fontSize: 16, lineHeight: 22 },
   facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
 });

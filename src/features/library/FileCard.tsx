@@ -43,7 +43,7 @@ export function FileCard({ file, checked, onSelect, onOptions }: Props): ReactEl
       name={name}
       hint={[format.toUpperCase(), count, sync].join(', ')}
       edgeColor={tintsOf(format, theme).strong}
-      leading={checked ? <CheckMark /> : <EntryBadge type={format} />}
+      leading={<EntryBadge type={format} />}
       checked={checked}
       faded={selecting && !file.editable}
       onPress={selecting ? onSelect : () => openFileOnMap(file.id)}
@@ -73,11 +73,6 @@ export function FileCard({ file, checked, onSelect, onOptions }: Props): ReactEl
       </View>
     </EntryCard>
   );
-}
-
-function CheckMark(): ReactElement {
-  const { colors } = useAppTheme();
-  return <Icon source="check-circle" size={40} color={colors.primary} />;
 }
 
 function VisibilityToggle({ file }: { file: GeoFile }): ReactElement {

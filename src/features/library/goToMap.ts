@@ -7,8 +7,8 @@ import { attempt } from '@state/noticeStore';
 
 /** Closes whatever screens lie over the tabs, rather than piling a second map on them. */
 export function returnToMap(): void {
-  if (router.canDismiss()) router.dismissAll();
-  router.navigate('/');
+  if (router.canDismiss()) router.dismissTo('/');
+  else router.navigate('/');
 }
 
 export async function openFileOnMap(fileId: string): Promise<void> {

@@ -1,6 +1,8 @@
 import { escapeText } from 'entities/escape';
 
 import { earthHrefOfIcon } from '@core/kml/builtinIcons';
+import { spellFieldNote } from '@core/kml/kmlFields';
+import type { MetaField } from '@core/model/library';
 import { i18n } from '@ui/i18n';
 import type { en } from '@ui/i18n/locales/en';
 
@@ -63,8 +65,10 @@ function pinStyle(id: string, bbggrr: string, glyph: string): string {
   return `<Style id="${id}"><IconStyle><color>ff${bbggrr}</color><Icon><href>${earthHrefOfIcon(`builtin:${glyph}`)}</href></Icon></IconStyle></Style>`;
 }
 
-function field(key: Word, type: string): string {
-  return `<SimpleField name="${key}" type="${type}"><displayName>${say(key)}</displayName></SimpleField>`;
+function field(key: Word, type: MetaField['type'], options: string[] = []): string {
+  const label = say(key);
+  const note = spellFieldNote({ key, label, type, options });
+  return `<SimpleField name="${key}" type="${type === 'number' ? 'double' : 'string'}"><displayName>${label}</displayName>${note}</SimpleField>`;
 }
 
 /** A made-up survey of three forest stands, as KML in the user's language. */
@@ -89,8 +93,8 @@ export function writeSampleSurvey(): string {
     pinStyle('plot', '0080ff', 'pine-tree'),
     pinStyle('gate', 'e8731a', 'parking'),
     '<Schema id="survey" name="survey">',
-    field('species', 'string'),
-    field('height', 'double'),
+    field('species', 'choice', [say('pine'), say('spruce'), say('birch')]),
+    field('height', 'number'),
     field('surveyed', 'date'),
     '</Schema>',
     stand('pine', 28, PINE_STAND, GLADE),
