@@ -97,7 +97,7 @@ it('starts a file again when its content is replaced', async () => {
 it('reports a file that cannot be read, and goes on with the others', async () => {
   const { library, stage, errors, statuses, countShown } = await setUp(5);
   const failure = new Error('Unreadable');
-  jest.spyOn(stage.features, 'put').mockImplementationOnce(() => {
+  jest.spyOn(stage.features, 'loadFile').mockReturnValueOnce(() => {
     throw failure;
   });
   await countShown();

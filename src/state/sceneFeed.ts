@@ -18,11 +18,13 @@ interface FedFile {
   file: StoredFile;
   /** Null once the last page has arrived. */
   pages: AsyncGenerator<DrawableFeature[]> | null;
+  take: (feature: DrawableFeature) => void;
   count: number;
 }
 
 /** Features between looks at the clock. A look costs as much as indexing a point. */
 const PACE_EVERY = 16;
+const CATALOGUE_STEP = 1000;
 
 /**
  * Keeps an index in step with the library's visible files. It does one small step at a time, so
@@ -64,6 +66,9 @@ export class SceneFeed {
       if (!more) this.running = null;
       this.report(!more);
     }
+    for (const fileId of this.fed.keys()) {
+      while (!this.running && this.index.catalogue(fileId, CATALOGUE_STEP)) await pace();
+    }
   }
 
   private async step(pace: () => Promise<void>): Promise<void> {
@@ -89,7 +94,12 @@ export class SceneFeed {
     this.index.removeFiles(gone);
     for (const file of [...visible.values()].sort((a, b) => a.featureCount - b.featureCount)) {
       if (this.fed.has(file.id)) continue;
-      this.fed.set(file.id, { file, pages: readDrawables(this.library, file.id), count: 0 });
+      this.fed.set(file.id, {
+        file,
+        pages: readDrawables(this.library, file.id),
+        take: this.index.loadFile(file.id),
+        count: 0,
+      });
     }
   }
 
@@ -108,7 +118,7 @@ export class SceneFeed {
     }
     for (let at = 0; at < page.value.length; at++) {
       const feature = page.value[at]!;
-      this.index.put(feature);
+      fed.take(feature);
       if (at % PACE_EVERY === 0 || feature.kind !== 'point') await pace();
     }
     fed.count += page.value.length;

@@ -36,14 +36,16 @@ export function extentOfBox({ x, y, halfWidth, halfHeight }: WorldBox): Extent {
 
 /** How far east of `from` the nearest copy of `x` is. */
 export function offsetX(x: number, from: number): number {
-  return x - from - Math.round(x - from);
+  const offset = x - from;
+  return offset > 0.5 || offset < -0.5 ? offset - Math.round(offset) : offset;
 }
 
 export function boxesMeet(a: WorldBox, b: WorldBox): boolean {
-  return (
-    Math.abs(a.y - b.y) <= a.halfHeight + b.halfHeight &&
-    Math.abs(offsetX(a.x, b.x)) <= a.halfWidth + b.halfWidth
-  );
+  const reachY = a.halfHeight + b.halfHeight;
+  if (a.y - b.y > reachY || b.y - a.y > reachY) return false;
+  const reachX = a.halfWidth + b.halfWidth;
+  const offset = offsetX(a.x, b.x);
+  return offset <= reachX && -offset <= reachX;
 }
 
 export function boxHolds(outer: WorldBox, inner: WorldBox): boolean {

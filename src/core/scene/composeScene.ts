@@ -75,15 +75,16 @@ function reuse<Item extends { key: string; position: LonLat }>(
   });
 }
 
-/** What to draw of the index for one viewport. `previous` only saves work. */
+/** What to draw of the index for one viewport. `previous` only saves work, and is `selected` alike. */
 export function composeScene(
   index: SceneIndex,
   viewport: Viewport,
   previous?: ComposedScene | null,
   budget = SCENE_BUDGET,
+  selected = false,
 ): ComposedScene {
   const layout = layOutScene(index, viewport, budget.items);
-  const drawn = drawShapes(layout.shapes, viewport, budget.vertices, previous?.drawn);
+  const drawn = drawShapes(layout.shapes, viewport, budget.vertices, selected, previous?.drawn);
   const scale = worldDp(steppedZoom(viewport.zoom));
   const centreX = boxOfView(viewport).x;
   const pieces = layout.spots.map(pieceOfSpot);
@@ -102,7 +103,7 @@ export function composeScene(
     const piece = pieces[at];
     const position = positionOfSpot(spot);
     if (piece) {
-      const { color, iconId, name, selected } = piece.subject;
+      const { color, iconId, name } = piece.subject;
       const { kind } = piece;
       const key = keyOfPiece(piece);
       markers.push({

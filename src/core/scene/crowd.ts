@@ -24,6 +24,7 @@ export function isCrowd(member: Crowd | Piece): member is Crowd {
 /** Takes one member or more. */
 export function gatherCrowd(members: readonly (Crowd | Piece)[]): Crowd {
   const head = members[0]!;
+  const headX = head.x;
   const first = isCrowd(head) ? head.first : head;
   let color: HexColor | null = first.subject.color;
   let subject: Subject | null = first.subject;
@@ -38,7 +39,7 @@ export function gatherCrowd(members: readonly (Crowd | Piece)[]): Crowd {
   for (let at = 0; at < members.length; at++) {
     const member = members[at]!;
     const { y, halfWidth, halfHeight } = member;
-    const x = head.x + offsetX(member.x, head.x);
+    const x = headX + offsetX(member.x, headX);
     if (x - halfWidth < left) left = x - halfWidth;
     if (x + halfWidth > right) right = x + halfWidth;
     if (y - halfHeight < top) top = y - halfHeight;

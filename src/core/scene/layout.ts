@@ -2,7 +2,7 @@ import { boxHolds, boxOfView } from './box';
 import { joinByCell, joinOverlapping, spotInside, spotOf, type Spot } from './clusters';
 import type { Crowd } from './crowd';
 import type { Piece } from './piece';
-import { findCrowds, findPieces } from './pieceTree';
+import { findCrowds, findPieces, type PieceTree } from './pieceTree';
 import { POINT_TIER, type SceneIndex } from './sceneIndex';
 import { shapeReaches } from './shapeHit';
 import { worldDp, type Viewport } from './viewport';
@@ -18,10 +18,14 @@ export interface SceneLayout {
 const MARGIN_DP = 64;
 /** A smaller shape would be a speck, and is marked like a point. */
 const MIN_SHAPE_DP = 5;
-const MIN_CELL_DP = 48;
+const MIN_CELL_DP = 72;
+const FEW_CELLS = 16;
+const MAX_REFINEMENTS = 2;
 const CLUSTER_INSET_DP = 64;
-/** The part of the budget that shapes must leave for what is clustered. */
-const SPOT_SHARE = 0.3;
+/** The part of the budget that shapes may take. */
+const SHAPE_SHARE = 0.8;
+/** Up to this many for each free spot, pieces are clustered only where their markers overlap. */
+const CANDIDATES_PER_SPOT = 1.5;
 /** Following each outline costs too much for more shapes than this. */
 const MAX_OUTLINE_CHECKS = 1000;
 
@@ -30,53 +34,70 @@ export function steppedZoom(zoom: number): number {
   return Math.floor(zoom * 2 + 0.02) / 2;
 }
 
-export function layOutScene(index: SceneIndex, viewport: Viewport, maxItems: number): SceneLayout {
+/** Decides which shapes to draw in full, largest first. The rest have to be clustered. */
+function chooseShapes(
+  tiers: readonly PieceTree[],
+  depth: number,
+  viewport: Viewport,
+  maxShapes: number,
+) {
   const view = boxOfView(viewport, MARGIN_DP);
-  const scale = worldDp(steppedZoom(viewport.zoom));
-  const depth = Math.max(0, Math.floor(Math.log2(scale / MIN_CELL_DP)));
-  const lastShapeTier = Math.min(POINT_TIER, Math.floor(Math.log2(scale / MIN_SHAPE_DP))) - 1;
-
+  const inner = boxOfView(
+    viewport,
+    -Math.min(CLUSTER_INSET_DP, viewport.width / 4, viewport.height / 4),
+  );
   const shapes: Piece[] = [];
-  const spots: Spot[] = [];
-  const clustered: (Crowd | Piece)[] = [];
-  index.tiers.forEach((tree, tier) => {
-    if (tier > lastShapeTier) findCrowds(tree, view, depth, clustered);
-  });
-  const maxShapes = maxItems - Math.min(clustered.length, Math.ceil(maxItems * SPOT_SHARE));
-  const roomBesideClusters = () =>
-    Math.max(0, Math.floor(maxItems * (1 - SPOT_SHARE)) - shapes.length);
-
-  for (let tier = 0; tier <= lastShapeTier; tier++) {
-    const tree = index.tiers[tier]!;
-    // Some room stays free for the clusters of the smaller tiers.
-    const room = maxShapes - Math.ceil(maxItems / 10) - shapes.length;
-    const fitsInCell = tier >= depth;
+  const leftOver: Spot[] = [];
+  const crowdedTiers: PieceTree[] = [];
+  tiers.forEach((tree, tier) => {
+    const room = maxShapes - shapes.length;
     let found: Piece[] = [];
-    if (!findPieces(tree, view, found, fitsInCell ? room : Infinity)) {
-      // Drawing only some of a mosaic of small shapes would look like gaps in the data.
-      findCrowds(tree, view, depth, clustered);
-      continue;
+    // Drawing only some of a mosaic of small shapes would look like gaps in the data.
+    if (!findPieces(tree, view, found, tier >= depth ? room : Infinity)) {
+      crowdedTiers.push(tree);
+      return;
     }
     if (found.length > room && found.length <= MAX_OUTLINE_CHECKS) {
       found = found.filter((piece) => boxHolds(view, piece) || shapeReaches(piece, view));
     }
-    const drawn = found.length > room ? roomBesideClusters() : found.length;
-    const inner = boxOfView(
-      viewport,
-      -Math.min(CLUSTER_INSET_DP, viewport.width / 4, viewport.height / 4),
-    );
     found.forEach((piece, at) =>
-      at < drawn ? shapes.push(piece) : spots.push(spotInside(piece, inner)),
+      at < room ? shapes.push(piece) : leftOver.push(spotInside(piece, inner)),
     );
+  });
+  return { shapes, leftOver, crowdedTiers };
+}
+
+export function layOutScene(index: SceneIndex, viewport: Viewport, maxItems: number): SceneLayout {
+  const view = boxOfView(viewport, MARGIN_DP);
+  const scale = worldDp(steppedZoom(viewport.zoom));
+  const depth = Math.max(0, Math.floor(Math.log2(scale / MIN_CELL_DP)));
+  const firstMarkedTier = Math.min(POINT_TIER, Math.floor(Math.log2(scale / MIN_SHAPE_DP)));
+  const { shapes, leftOver, crowdedTiers } = chooseShapes(
+    index.tiers.slice(0, firstMarkedTier),
+    depth,
+    viewport,
+    Math.floor(maxItems * SHAPE_SHARE),
+  );
+
+  const maxSpots = maxItems - shapes.length;
+  const maxCandidates = CANDIDATES_PER_SPOT * maxSpots;
+  const markedTiers = [...crowdedTiers, ...index.tiers.slice(firstMarkedTier)];
+  const members: (Crowd | Piece)[] = [];
+  if (!markedTiers.every((tree) => findPieces(tree, view, members, maxCandidates))) {
+    // Where few cells hold anything, finer ones keep an outlier from vanishing into a cluster.
+    for (let finer = 0; finer <= MAX_REFINEMENTS; finer++) {
+      members.length = 0;
+      for (const tree of markedTiers) findCrowds(tree, view, depth + finer, members);
+      if (members.length > FEW_CELLS) break;
+    }
   }
 
-  const maxSpots = Math.max(4, maxItems - shapes.length);
-  let joined = spots.concat(clustered.map(spotOf));
+  let candidates = leftOver.concat(members.map(spotOf));
   for (let cellDepth = depth; ; cellDepth--) {
-    if (joined.length <= 1.5 * maxSpots) {
-      const apart = joinOverlapping(joined, view.x, scale);
-      if (apart.length <= maxSpots) return { shapes, spots: apart };
+    if (candidates.length <= maxCandidates) {
+      const spots = joinOverlapping(candidates, view.x, scale);
+      if (spots.length <= maxSpots) return { shapes, spots };
     }
-    joined = joinByCell(joined, cellDepth);
+    candidates = joinByCell(candidates, cellDepth);
   }
 }

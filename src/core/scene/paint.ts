@@ -38,7 +38,10 @@ export function inkOn(color: HexColor): HexColor {
   return isLightColor(color) ? solidColor(DARK_CASING) : LIGHT_CASING;
 }
 
-export function paintShape({ kind, subject: { color, dashed, selected } }: Piece): ShapePaint {
+export function paintShape(
+  { kind, subject: { color, dashed = false } }: Piece,
+  selected: boolean,
+): ShapePaint {
   const alpha = channel(color, 3);
   const isPolygon = kind === 'polygon';
   return {

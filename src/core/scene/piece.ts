@@ -1,13 +1,12 @@
 import type { DrawableFeature, FeatureListing } from '../model/feature';
 import type { FeatureKind, GeometryPart } from '../model/geometry';
 import type { WorldBox } from './box';
-import { traceRun, type Trace } from './trace';
+import { isPosition, traceRun, type Trace } from './trace';
 import { worldX, worldY } from './viewport';
 
 /** What the scene keeps of a feature or sketch, apart from its geometry. */
 export interface Subject extends FeatureListing {
-  dashed: boolean;
-  selected: boolean;
+  dashed?: boolean;
   pieces: Piece[];
 }
 
@@ -30,11 +29,13 @@ function pieceOfPart(part: GeometryPart, subject: Subject): Piece | null {
   const index = subject.pieces.length;
   if (part.kind === 'point') {
     const { xyz } = part.run;
-    if (!Number.isFinite(xyz[0]! + xyz[1]!)) return null;
-    const x = worldX(xyz[0]!);
-    const y = worldY(xyz[1]!);
+    const lon = xyz[0]!;
+    const lat = xyz[1]!;
+    if (!isPosition(lon, lat)) return null;
+    const x = worldX(lon);
+    const y = worldY(lat);
     return {
-      x: x - Math.floor(x),
+      x: x >= 0 && x < 1 ? x : x - Math.floor(x),
       y,
       halfWidth: 0,
       halfHeight: 0,
@@ -59,12 +60,13 @@ function pieceOfPart(part: GeometryPart, subject: Subject): Piece | null {
 }
 
 export function createSubject(source: SubjectSource): Subject {
-  const { fileId, id, kind, name, color, iconId, geometry, dashed = false } = source;
+  const { fileId, id, kind, name, color, iconId, geometry } = source;
   const pieces: Piece[] = [];
-  const subject = { fileId, id, kind, name, color, iconId, dashed, selected: false, pieces };
+  const subject: Subject = { fileId, id, kind, name, color, iconId, pieces };
+  if (source.dashed) subject.dashed = true;
   for (let at = 0; at < geometry.length; at++) {
     const piece = pieceOfPart(geometry[at]!, subject);
-    if (piece) pieces.push(piece);
+    if (piece) pieces[pieces.length] = piece;
   }
   return subject;
 }

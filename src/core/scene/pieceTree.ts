@@ -14,7 +14,7 @@ export interface PieceTree {
   crowd: Crowd | null | undefined;
 }
 
-const LEAF_PIECES = 8;
+const LEAF_PIECES = 32;
 /** Cells of about 2 m at the equator. */
 const MAX_DEPTH = 24;
 const CELLS = 2 ** MAX_DEPTH;
@@ -26,7 +26,7 @@ export function createTree(): PieceTree {
 /** Walks down to the piece's leaf and adds or removes it there. */
 export function placePiece(root: PieceTree, piece: Piece, present: boolean, depth = 0): void {
   const column = (piece.x * CELLS) | 0;
-  const row = Math.min(CELLS - 1, piece.y * CELLS) | 0;
+  const row = piece.y < 1 ? (piece.y * CELLS) | 0 : CELLS - 1;
   let bit = MAX_DEPTH - depth;
   let node = root;
   for (let quarters = node.quarters; quarters; quarters = node.quarters) {
@@ -78,7 +78,7 @@ export function crowdOfTree(node: PieceTree): Crowd | null {
 export function findPieces(
   node: PieceTree,
   view: WorldBox,
-  found: Piece[],
+  found: (Crowd | Piece)[],
   limit: number,
 ): boolean {
   const crowd = crowdOfTree(node);
@@ -100,12 +100,10 @@ export function findCrowds(
   const crowd = crowdOfTree(node);
   if (!crowd || !boxesMeet(crowd, view)) return;
   const { pieces, quarters } = node;
-  if (pieces && pieces.length <= LEAF_PIECES) {
-    for (let at = 0; at < pieces.length; at++) {
-      if (boxesMeet(pieces[at]!, view)) found.push(pieces[at]!);
-    }
-  } else if (!quarters || depth <= 0) {
+  if (depth <= 0 || (pieces && pieces.length > LEAF_PIECES)) {
     found.push(crowd);
+  } else if (!quarters) {
+    findPieces(node, view, found, Infinity);
   } else {
     for (let at = 0; at < 4; at++) {
       if (quarters[at]) findCrowds(quarters[at]!, view, depth - 1, found);

@@ -12,30 +12,59 @@ export const POINT_TIER = 28;
 const EXTENT_SLICES = 36;
 
 /** Tier t holds the shapes that are about 2^-t of the world across. */
-function tierOfPiece({ traces, halfWidth, halfHeight }: Piece): number {
-  if (!traces) return POINT_TIER;
-  const tier = Math.floor(-Math.log2(2 * Math.max(halfWidth, halfHeight)));
+function tierOfPiece(piece: Piece): number {
+  if (!piece.traces) return POINT_TIER;
+  const tier = Math.floor(-Math.log2(2 * Math.max(piece.halfWidth, piece.halfHeight)));
   return Math.max(0, Math.min(POINT_TIER, tier));
 }
 
-function extentOfSubjects(subjects: {
-  forEach(visit: (subject: Subject) => void): void;
-}): Extent | null {
+function extentOfSubjects(subjects: readonly Subject[]): Extent | null {
   // Joining sorts, so pieces are first gathered by slices of longitude.
   const slices: Piece[][] = [];
-  subjects.forEach(({ pieces }) => {
-    for (let at = 0; at < pieces.length; at++) {
-      (slices[(pieces[at]!.x * EXTENT_SLICES) | 0] ??= []).push(pieces[at]!);
+  for (let at = 0; at < subjects.length; at++) {
+    const { pieces } = subjects[at]!;
+    for (let part = 0; part < pieces.length; part++) {
+      (slices[(pieces[part]!.x * EXTENT_SLICES) | 0] ??= []).push(pieces[part]!);
     }
-  });
+  }
   return joinExtents(slices.map((slice) => extentOfBox(gatherCrowd(slice))));
+}
+
+interface IndexedFile {
+  byId: Map<string, Subject>;
+  /** Drawn already, but not yet in `byId`. Hashing ids is a third of the cost of loading. */
+  uncatalogued: Subject[];
 }
 
 /** Everything that can be drawn, by place and size. An edit touches only its own feature. */
 export class SceneIndex {
   /** Largest first. */
   readonly tiers: readonly PieceTree[] = Array.from({ length: POINT_TIER + 1 }, createTree);
-  private readonly files = new Map<string, Map<string, Subject>>();
+  private readonly files = new Map<string, IndexedFile>();
+
+  /** Gives the function that takes a file's features as they are read, each id once. */
+  loadFile(fileId: string): (source: SubjectSource) => void {
+    const { byId, uncatalogued } = this.fileOf(fileId);
+    return (source) => {
+      // Once a feature has been asked for, an edit may have put it here ahead of its page.
+      if (byId.size > 0) return this.put(source);
+      const subject = createSubject(source);
+      uncatalogued[uncatalogued.length] = subject;
+      this.place(subject, true);
+    };
+  }
+
+  /** Makes up to `count` loaded features findable ahead of need. False when none is left. */
+  catalogue(fileId: string, count = Infinity): boolean {
+    const file = this.files.get(fileId);
+    if (!file) return false;
+    const { byId, uncatalogued } = file;
+    for (let left = count; left > 0 && uncatalogued.length > 0; left--) {
+      const subject = uncatalogued.pop()!;
+      byId.set(subject.id, subject);
+    }
+    return uncatalogued.length > 0;
+  }
 
   /** Adds the feature, or replaces the one with its id. */
   put(source: SubjectSource): void {
@@ -43,11 +72,8 @@ export class SceneIndex {
   }
 
   putSubject(subject: Subject): void {
-    let file = this.files.get(subject.fileId);
-    if (!file) this.files.set(subject.fileId, (file = new Map()));
-    const replaced = file.get(subject.id);
-    if (replaced) this.place(replaced, false);
-    file.set(subject.id, subject);
+    this.remove(subject);
+    this.fileOf(subject.fileId).byId.set(subject.id, subject);
     this.place(subject, true);
   }
 
@@ -60,14 +86,16 @@ export class SceneIndex {
   }
 
   find({ fileId, id }: FeatureRef): Subject | undefined {
-    return this.files.get(fileId)?.get(id);
+    this.catalogue(fileId);
+    return this.files.get(fileId)?.byId.get(id);
   }
 
   /** Returns what it removed. */
   remove(feature: FeatureRef): Subject | undefined {
     const subject = this.find(feature);
-    if (subject) this.place(subject, false);
-    this.files.get(feature.fileId)?.delete(feature.id);
+    if (!subject) return undefined;
+    this.place(subject, false);
+    this.fileOf(feature.fileId).byId.delete(feature.id);
     return subject;
   }
 
@@ -83,12 +111,19 @@ export class SceneIndex {
   }
 
   extentOfFile(fileId: string): Extent | null {
-    return extentOfSubjects(this.files.get(fileId) ?? []);
+    const file = this.files.get(fileId);
+    return file ? extentOfSubjects(file.uncatalogued.concat(Array.from(file.byId.values()))) : null;
   }
 
   extentOfFeature(feature: FeatureRef): Extent | null {
     const subject = this.find(feature);
     return subject ? extentOfSubjects([subject]) : null;
+  }
+
+  private fileOf(fileId: string): IndexedFile {
+    const file = this.files.get(fileId) ?? { byId: new Map(), uncatalogued: [] };
+    this.files.set(fileId, file);
+    return file;
   }
 
   private place({ pieces }: Subject, present: boolean): void {

@@ -4,7 +4,7 @@ import { paintShape } from './paint';
 import { keyOfPiece, type Piece } from './piece';
 import type { ScenePath, SceneShape } from './sceneTypes';
 import { thinTrace } from './trace';
-import { latOfWorldY, worldDp, type Viewport } from './viewport';
+import { latOfWorldY, lonOfWorldX, worldDp, type Viewport } from './viewport';
 
 /** A shape, and the conditions under which the next scene can use it again. */
 export interface DrawnShape {
@@ -15,19 +15,21 @@ export interface DrawnShape {
   clip: WorldBox | null;
   /** The allowance that forced it to be coarser than usual, else Infinity. */
   allowance: number;
-  selected: boolean;
 }
 
-const TOLERANCE_DP = 0.75;
+const TOLERANCE_DP = 1;
 /** How far the map can pan before a shape that is larger than the screen is cut anew. */
 const CLIP_MARGIN_DP = 400;
 /** Enough for a ring round the whole world. */
 const MIN_ALLOWANCE = 24;
+/** More than a screen can show of one shape. */
+const MAX_ALLOWANCE = 10_000;
 
 function pathOf(xy: number[], end: number, shift: number): ScenePath {
   const path: ScenePath = [];
   for (let at = 0; at < end; at += 2) {
-    path.push((xy[at]! + shift - 0.5) * 360, latOfWorldY(xy[at + 1]!));
+    path[at] = lonOfWorldX(xy[at]! + shift);
+    path[at + 1] = latOfWorldY(xy[at + 1]!);
   }
   return path;
 }
@@ -37,7 +39,7 @@ function thinPiece(
   clip: WorldBox | null,
   tolerance: number,
   allowance: number,
-): SceneShape | null {
+): Pick<SceneShape, 'kind' | 'path' | 'holes'> | null {
   const [outline, ...holeTraces] = piece.traces!;
   const xy = thinTrace(outline!, clip, tolerance, allowance);
   if (!xy) return null;
@@ -52,15 +54,18 @@ function thinPiece(
     rings.push([hole, Math.round(piece.x - trace.x)]);
   }
   return {
-    key: keyOfPiece(piece),
     kind: isRing(xy) ? 'polygon' : 'line',
     path: pathOf(xy, isRing(xy) ? xy.length - 2 : xy.length, Math.round(piece.x - outline!.x)),
     holes: rings.map(([hole, shift]) => pathOf(hole, hole.length - 2, shift)),
-    ...paintShape(piece),
   };
 }
 
-function drawShape(piece: Piece, viewport: Viewport, allowance: number): DrawnShape {
+function drawShape(
+  piece: Piece,
+  viewport: Viewport,
+  allowance: number,
+  selected: boolean,
+): DrawnShape {
   const zoom = steppedZoom(viewport.zoom);
   const around = boxOfView(viewport, CLIP_MARGIN_DP);
   const clip = boxHolds(around, piece) ? null : around;
@@ -70,12 +75,11 @@ function drawShape(piece: Piece, viewport: Viewport, allowance: number): DrawnSh
     const shape = thinPiece(piece, clip, tolerance, tolerance > 1 ? Infinity : allowance);
     if (!shape) continue;
     return {
-      shape,
+      shape: { key: keyOfPiece(piece), ...shape, ...paintShape(piece, selected) },
       vertexCount: shape.holes.reduce((sum, hole) => sum + hole.length, shape.path.length) / 2,
       zoom,
       clip,
       allowance: tolerance === finest ? Infinity : allowance,
-      selected: piece.subject.selected,
     };
   }
 }
@@ -85,6 +89,7 @@ export function drawShapes(
   pieces: readonly Piece[],
   viewport: Viewport,
   maxVertices: number,
+  selected: boolean,
   previous: ReadonlyMap<Piece, DrawnShape> | undefined,
 ): Map<Piece, DrawnShape> {
   const zoom = steppedZoom(viewport.zoom);
@@ -96,16 +101,16 @@ export function drawShapes(
     .map((piece) => ({ piece, size: piece.traces!.reduce((sum, { xy }) => sum + xy.length, 0) }))
     .sort((a, b) => a.size - b.size)
     .forEach(({ piece }, at) => {
-      const allowance = Math.max(MIN_ALLOWANCE, Math.floor(left / (pieces.length - at)));
+      const share = Math.floor(left / (pieces.length - at));
+      const allowance = Math.max(MIN_ALLOWANCE, Math.min(MAX_ALLOWANCE, share));
       const old = previous?.get(piece);
       const stillGood =
         old?.zoom === zoom &&
-        old.selected === piece.subject.selected &&
         old.vertexCount <=
           Math.min(2 * allowance, left - MIN_ALLOWANCE * (pieces.length - at - 1)) &&
         allowance < 2 * old.allowance &&
         (!old.clip || boxHolds(old.clip, screen));
-      const next = stillGood ? old : drawShape(piece, viewport, allowance);
+      const next = stillGood ? old : drawShape(piece, viewport, allowance, selected);
       left -= next.vertexCount;
       drawn.set(piece, next);
     });

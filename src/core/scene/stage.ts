@@ -35,13 +35,10 @@ export class SceneStage {
     const hiddenSubject = hidden && this.features.remove(hidden);
     const selectedSubject = selected && this.features.remove(selected);
     const selection = new SceneIndex();
-    if (selectedSubject) {
-      selectedSubject.selected = true;
-      selection.putSubject(selectedSubject);
-    }
+    if (selectedSubject) selection.putSubject(selectedSubject);
 
     const top = (this.top = composeScene(this.sketchIndex, viewport, this.top, FRONT_BUDGET));
-    const front = (this.front = composeScene(selection, viewport, this.front, FRONT_BUDGET));
+    const front = (this.front = composeScene(selection, viewport, this.front, FRONT_BUDGET, true));
     const used = ({ layout }: ComposedScene) => layout.shapes.length + layout.spots.length;
     const back = (this.back = composeScene(this.features, viewport, this.back, {
       items: SCENE_BUDGET.items - used(top) - used(front),
@@ -49,9 +46,7 @@ export class SceneStage {
     }));
 
     for (const subject of [hiddenSubject, selectedSubject]) {
-      if (!subject) continue;
-      subject.selected = false;
-      this.features.putSubject(subject);
+      if (subject) this.features.putSubject(subject);
     }
     return {
       shapes: [...back.shapes, ...front.shapes, ...top.shapes],

@@ -18,11 +18,18 @@ export interface Trace extends WorldBox {
 const MAX_EDGE = 0.25;
 /** Longer traces are measured while they load, and so never during a pan. */
 const EAGER_VERTICES = 64;
+const { abs, sqrt } = Math;
+
+/** False for NaN and infinities, whose difference from themselves is NaN. */
+export function isPosition(lon: number, lat: number): boolean {
+  return lon - lon === 0 && lat - lat === 0;
+}
 
 /** Leaves out vertices that are no position or repeat the last. Null if none remains. */
 export function traceRun({ xyz }: VertexRun, isRing: boolean): Trace | null {
   const xy: number[] = [];
-  const end = isRing ? xyz.length + STRIDE : xyz.length;
+  const { length } = xyz;
+  const end = isRing ? length + STRIDE : length;
   let left = Infinity;
   let top = Infinity;
   let right = -Infinity;
@@ -32,18 +39,18 @@ export function traceRun({ xyz }: VertexRun, isRing: boolean): Trace | null {
   let lastY = NaN;
   let first = -1;
   for (let next = 0; next < end; next += STRIDE) {
-    const at = next < xyz.length ? next : first;
+    const at = next < length ? next : first;
     const lon = xyz[at]!;
     const lat = xyz[at + 1]!;
-    if (!Number.isFinite(lon + lat)) continue;
+    if (!isPosition(lon, lat)) continue;
     const y = worldY(lat);
     let x = worldX(lon);
     if (first < 0) first = at;
-    else if (Math.abs(x - lastX) > MAX_EDGE) {
+    else if (x - lastX > MAX_EDGE || lastX - x > MAX_EDGE) {
       // A ring's edge from −180 to 180 is how files close Antarctica or frame the whole world.
-      const spansWorld = isRing && Math.abs(lon - lastLon) === 360;
+      const spansWorld = isRing && abs(lon - lastLon) === 360;
       const step = spansWorld ? (lon - lastLon) / 360 : offsetX(x, lastX);
-      const pieces = Math.ceil(Math.abs(step) / MAX_EDGE);
+      const pieces = Math.ceil(abs(step) / MAX_EDGE);
       for (let piece = 1; piece < pieces; piece++) {
         xy.push(lastX + (step * piece) / pieces, lastY + ((y - lastY) * piece) / pieces);
       }
@@ -82,7 +89,7 @@ export function distanceToEdge(
     px -= along < 1 ? along * dx : dx;
     py -= along < 1 ? along * dy : dy;
   }
-  return Math.sqrt(px * px + py * py);
+  return sqrt(px * px + py * py);
 }
 
 function measureStrays(xy: number[]): Float32Array {
@@ -113,25 +120,33 @@ export function thinTrace(
   const kept = [xy[0]!, xy[1]!];
   const stretch: WorldBox = { x: 0, y: 0, halfWidth: 0, halfHeight: 0 };
   const mayWrap = trace.halfWidth > MAX_EDGE / 2;
-  const ends = strays.length > 1 ? [strays.length - 1] : [];
+  // A stack of where the stretches still to do end, the nearest on top.
+  const ends = [strays.length - 1];
+  let top = strays.length > 1 ? 0 : -1;
   let from = 0;
-  while (ends.length > 0) {
-    const to = ends[ends.length - 1]!;
+  let length = 2;
+  while (top >= 0) {
+    const to = ends[top]!;
     const middle = (from + to) >> 1;
+    const toX = xy[2 * to]!;
+    const toY = xy[2 * to + 1]!;
     const stray = middle > from ? strays[middle]! : 0;
     let split = stray > tolerance;
     if (split && clip) {
-      stretch.x = (xy[2 * from]! + xy[2 * to]!) / 2;
-      stretch.y = (xy[2 * from + 1]! + xy[2 * to + 1]!) / 2;
-      stretch.halfWidth = Math.abs(xy[2 * to]! - stretch.x) + stray;
-      stretch.halfHeight = Math.abs(xy[2 * to + 1]! - stretch.y) + stray;
+      stretch.x = (xy[2 * from]! + toX) / 2;
+      stretch.y = (xy[2 * from + 1]! + toY) / 2;
+      stretch.halfWidth = abs(toX - stretch.x) + stray;
+      stretch.halfHeight = abs(toY - stretch.y) + stray;
       split = boxesMeet(stretch, clip);
     }
-    if (split || (mayWrap && middle > from && Math.abs(xy[2 * to]! - xy[2 * from]!) > MAX_EDGE)) {
-      ends.push(middle);
+    if (split || (mayWrap && middle > from && abs(toX - xy[2 * from]!) > MAX_EDGE)) {
+      ends[++top] = middle;
     } else {
-      if (kept.push(xy[2 * to]!, xy[2 * to + 1]!) > 2 * maxVertices) return null;
-      from = ends.pop()!;
+      if (length >= 2 * maxVertices) return null;
+      kept[length++] = toX;
+      kept[length++] = toY;
+      from = to;
+      top--;
     }
   }
   return kept;

@@ -27,6 +27,8 @@ export const MAX_MERCATOR_LAT = 85.0511287798;
 
 const EQUATOR_M = 40_075_016.686;
 const RADIANS = Math.PI / 180;
+// These run for every vertex, and without a JIT a lookup costs as much as the call.
+const { atan, exp, log, sin, PI } = Math;
 
 /** Web Mercator from 0 at 180° west to 1 at 180° east, and beyond for unwrapped longitudes. */
 export function worldX(lon: number): number {
@@ -35,8 +37,10 @@ export function worldX(lon: number): number {
 
 /** Web Mercator from 0 at the top to 1 at the bottom. The poles lie on the edges. */
 export function worldY(lat: number): number {
-  const sin = Math.sin(Math.max(-MAX_MERCATOR_LAT, Math.min(MAX_MERCATOR_LAT, lat)) * RADIANS);
-  return 0.5 - Math.log((1 + sin) / (1 - sin)) / (4 * Math.PI);
+  if (lat >= MAX_MERCATOR_LAT) return 0;
+  if (lat <= -MAX_MERCATOR_LAT) return 1;
+  const sine = sin(lat * RADIANS);
+  return 0.5 - log((1 + sine) / (1 - sine)) / (4 * PI);
 }
 
 export function lonOfWorldX(x: number): number {
@@ -44,7 +48,7 @@ export function lonOfWorldX(x: number): number {
 }
 
 export function latOfWorldY(y: number): number {
-  return Math.atan(Math.sinh((0.5 - y) * 2 * Math.PI)) / RADIANS;
+  return (2 * atan(exp((0.5 - y) * 2 * PI))) / RADIANS - 90;
 }
 
 /** The width of the whole world on screen. */
