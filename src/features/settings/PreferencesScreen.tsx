@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { BackupSection } from '@features/backup/BackupSection';
 import { appInfo } from '@state/appInfo';
-import { useBackupStore } from '@state/backupStore';
 import { ListRow, RowGroup, ScreenFrame, SectionHeading } from '@ui/kit';
 
 import { DisplaySection } from './DisplaySection';
@@ -12,18 +12,9 @@ import { LinkRow } from './LinkRow';
 
 export function PreferencesScreen(): ReactElement {
   const { t } = useTranslation();
-  const email = useBackupStore(({ access, account }) => access === 'signedIn' && account?.email);
   return (
     <ScreenFrame tab scroll title={t('tabs.settings')}>
-      <RowGroup>
-        <ListRow
-          icon="cloud-outline"
-          label={t('settings:backup.title')}
-          description={email || t('settings:backup.hint')}
-          endIcon="chevron-right"
-          onPress={() => router.push('/backup')}
-        />
-      </RowGroup>
+      <BackupSection />
       <DisplaySection />
       <ExtendedSection />
       <SectionHeading title={t('settings:about.title')} />

@@ -7,7 +7,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { describeError } from '@ui/i18n/describeError';
 import { ActionButton, EmptyState, LoadingState } from '@ui/kit';
-import { useOverlayCount } from '@ui/kit/Overlay';
+import { useOverlays } from '@ui/kit/Overlay';
 import { useAppTheme } from '@ui/theme';
 import { ThemeRoot } from '@ui/theme/ThemeRoot';
 
@@ -37,14 +37,15 @@ export function AppRoot(): ReactElement {
 function LaunchGate(): ReactElement {
   const { colors } = useAppTheme();
   const state = useLaunch();
-  const covered = useOverlayCount((count) => count > 0);
+  const covered = useOverlays(({ ids }) => ids.length > 0);
   return (
     <View style={[styles.fill, { backgroundColor: colors.background }]}>
       {state.status === 'starting' && <LoadingState />}
       {state.status === 'failed' && <LaunchFailure error={state.error} />}
       {state.status === 'ready' && (
         <CrashGuard>
-          <View testID="app-ready" style={styles.fill} aria-hidden={covered}>
+          {/* Android flattens a View that only lays out, and would remount the screens. */}
+          <View testID="app-ready" collapsable={false} style={styles.fill} aria-hidden={covered}>
             <AppStack />
           </View>
           <NoticeHost />

@@ -1,14 +1,22 @@
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import {
+  AccessibilityInfo,
+  Platform,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewStyle,
+} from 'react-native';
 import { Portal, Text, TouchableRipple } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { attempt, dismissNotice, useNotices, type Notice } from '@state/noticeStore';
 import { describeError } from '@ui/i18n/describeError';
 import { IconAction } from '@ui/kit';
-import { useClearHeight } from '@ui/kit/KeepClear';
-import { useOverlayCount } from '@ui/kit/Overlay';
+import { measureControls, useControlsTop } from '@ui/kit/KeepClear';
+import { useKeyboardTop } from '@ui/kit/keyboardTop';
+import { useOverlays } from '@ui/kit/Overlay';
 import { radius, spacing, TOUCH_TARGET_DP, useAppTheme } from '@ui/theme';
 
 const GLANCE_MS = 3000;
@@ -17,24 +25,27 @@ const READING_MS_PER_CHARACTER = 50;
 
 export function NoticeHost(): ReactElement | null {
   const notice = useNotices((state) => state.queue[0]);
-  const overlays = useOverlayCount();
-  const clearHeight = useClearHeight();
-  const insets = useSafeAreaInsets();
-  if (!notice) return null;
+  return notice ? <NoticeBar key={notice.id} notice={notice} /> : null;
+}
 
-  // Dialogs, sheets and the keyboard take the lower screen, so the notice moves to the top.
-  const placement =
+function NoticeStage({ children }: { children: ReactElement }): ReactElement {
+  const overlays = useOverlays(({ ids }) => ids.length);
+  const floor = Math.min(useControlsTop(), useKeyboardTop());
+  const insets = useSafeAreaInsets();
+  const windowHeight = useWindowDimensions().height;
+  useEffect(() => measureControls(), [windowHeight]);
+
+  // Dialogs and sheets take the lower screen, so the notice moves to the top.
+  const placement: ViewStyle =
     overlays > 0
-      ? { paddingTop: insets.top + spacing.sm, justifyContent: 'flex-start' as const }
-      : Number.isFinite(clearHeight)
-        ? { height: clearHeight }
-        : { height: '100%' as const, paddingBottom: insets.bottom + spacing.sm };
+      ? { paddingTop: insets.top + spacing.sm }
+      : Number.isFinite(floor)
+        ? { height: floor }
+        : { height: '100%', paddingBottom: insets.bottom + spacing.sm };
   return (
     // The newest portal is drawn last, so the key puts the notice back above a new overlay.
     <Portal key={overlays}>
-      <View style={[styles.stage, placement]}>
-        <NoticeBar key={notice.id} notice={notice} />
-      </View>
+      <View style={[styles.stage, placement]}>{children}</View>
     </Portal>
   );
 }
@@ -59,41 +70,43 @@ function NoticeBar({ notice }: { notice: Notice }): ReactElement {
   }, [notice.id, shownMs, text]);
 
   return (
-    <View
-      role={failed ? 'alert' : 'status'}
-      aria-live="polite"
-      style={[
-        styles.bar,
-        {
-          backgroundColor: failed ? colors.errorContainer : colors.inverseSurface,
-          boxShadow: `0 2px 8px ${colors.floatShadow}`,
-        },
-      ]}
-    >
-      <Text variant="bodyMedium" style={[styles.text, { color }]}>
-        {text}
-      </Text>
-      {action && (
-        <TouchableRipple
-          role="button"
-          style={styles.action}
-          onPress={() => {
-            dismissNotice(notice.id);
-            void attempt(action.run);
-          }}
-        >
-          <Text variant="labelLarge" style={{ color: colors.inversePrimary }}>
-            {t(action.label, action.label)}
-          </Text>
-        </TouchableRipple>
-      )}
-      <IconAction
-        icon="close"
-        label={t('dismiss')}
-        color={color}
-        onPress={() => dismissNotice(notice.id)}
-      />
-    </View>
+    <NoticeStage>
+      <View
+        role={failed ? 'alert' : 'status'}
+        aria-live="polite"
+        style={[
+          styles.bar,
+          {
+            backgroundColor: failed ? colors.errorContainer : colors.inverseSurface,
+            boxShadow: `0 2px 8px ${colors.floatShadow}`,
+          },
+        ]}
+      >
+        <Text variant="bodyMedium" style={[styles.text, { color }]}>
+          {text}
+        </Text>
+        {action && (
+          <TouchableRipple
+            role="button"
+            style={styles.action}
+            onPress={() => {
+              dismissNotice(notice.id);
+              void attempt(action.run);
+            }}
+          >
+            <Text variant="labelLarge" style={{ color: colors.inversePrimary }}>
+              {t(action.label, action.label)}
+            </Text>
+          </TouchableRipple>
+        )}
+        <IconAction
+          icon="close"
+          label={t('dismiss')}
+          color={color}
+          onPress={() => dismissNotice(notice.id)}
+        />
+      </View>
+    </NoticeStage>
   );
 }
 

@@ -14,8 +14,9 @@ type LaunchState = { status: 'starting' | 'ready' } | { status: 'failed'; error:
 
 export const useLaunch = create<LaunchState>(() => ({ status: 'starting' }));
 
-/** Opens what every screen needs, so that none ever sees empty state or has to wait for it. */
-export async function launch(): Promise<void> {
+let launching: Promise<void> | undefined;
+
+async function openEverything(): Promise<void> {
   useLaunch.setState({ status: 'starting' }, true);
   try {
     await Promise.all([loadFonts(), loadPreferences(), loadLibrary()]);
@@ -24,7 +25,16 @@ export async function launch(): Promise<void> {
     void attempt(startBackup);
     useLaunch.setState({ status: 'ready' }, true);
   } catch (error) {
+    launching = undefined;
     useLaunch.setState({ status: 'failed', error }, true);
   }
+}
+
+/**
+ * Opens what every screen needs, so that none ever sees empty state or has to wait for it. Android
+ * mounts the root again when it recreates the activity, and nothing must then start twice.
+ */
+export async function launch(): Promise<void> {
+  await (launching ??= openEverything());
   hide();
 }

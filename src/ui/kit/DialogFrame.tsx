@@ -60,6 +60,6 @@ export function DialogFrame({
 const styles = StyleSheet.create({
   dialog: { width: '90%', maxWidth: 440, flexShrink: 1, borderRadius: radius.lg },
   content: { gap: spacing.md, padding: spacing.xl, paddingBottom: spacing.sm },
-  actions: { gap: spacing.sm, padding: spacing.lg },
+  actions: { gap: spacing.sm, paddingVertical: spacing.lg, paddingHorizontal: spacing.xl },
   inRow: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
 });

@@ -1,42 +1,49 @@
-import { useCallback, useContext, useEffect, useId, useRef, type ReactElement } from 'react';
-import { useWindowDimensions, View, type ViewProps } from 'react-native';
+import { useContext, useEffect, useRef, type ReactElement } from 'react';
+import { View, type ViewProps } from 'react-native';
 import { create } from 'zustand';
 
 import { ScreenFocusContext } from './screenFocus';
 
-const useTopEdges = create<Record<string, number>>(() => ({}));
+/** The top edge of the highest control that a notice must not cover, or Infinity. */
+export const useControlsTop = create<number>(() => Infinity);
 
-/** How far down the window a notice may reach without covering a control. */
-export function useClearHeight(): number {
-  return useTopEdges((edges) => Math.min(...Object.values(edges)));
+const topEdges = new Map<View, number>();
+const publish = (): void => useControlsTop.setState(Math.min(...topEdges.values()));
+
+/** Measures them all, since one that grows moves the others without their knowing. */
+export function measureControls(): void {
+  for (const view of topEdges.keys()) {
+    view.measureInWindow((_x, y, _width, height) => {
+      if (topEdges.has(view)) topEdges.set(view, height > 0 ? y : Infinity);
+      publish();
+    });
+  }
+  publish();
 }
 
 /** A View for controls at the bottom of a screen. Notices appear above it, never over it. */
 export function KeepClear({ onLayout, ...props }: ViewProps): ReactElement {
-  const id = useId();
-  const view = useRef<View>(null);
+  const ref = useRef<View>(null);
   const inView = useContext(ScreenFocusContext);
-  const windowHeight = useWindowDimensions().height;
-
-  const measure = useCallback(() => {
-    if (!inView) return;
-    view.current?.measureInWindow((_x, y, _width, height) => {
-      if (view.current) useTopEdges.setState({ [id]: height > 0 ? y : Infinity });
-    });
-  }, [id, inView]);
 
   useEffect(() => {
-    measure();
-    return () => useTopEdges.setState(({ [id]: _gone, ...others }) => others, true);
-  }, [id, measure, windowHeight]);
+    const view = ref.current;
+    if (!view || !inView) return;
+    topEdges.set(view, Infinity);
+    measureControls();
+    return () => {
+      topEdges.delete(view);
+      measureControls();
+    };
+  }, [inView]);
 
   return (
     <View
       {...props}
-      ref={view}
+      ref={ref}
       collapsable={false}
       onLayout={(event) => {
-        measure();
+        measureControls();
         onLayout?.(event);
       }}
     />

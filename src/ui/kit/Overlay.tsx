@@ -1,15 +1,16 @@
-import { useContext, useEffect, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
+import { useContext, useEffect, useId, type ReactElement, type ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 
 import { spacing, useAppTheme } from '../theme';
+import { useKeyboardTop } from './keyboardTop';
 import { ScreenFocusContext } from './screenFocus';
 import { useAndroidBack } from './useAndroidBack';
 
-/** How many dialogs and sheets are open. */
-export const useOverlayCount = create<number>(() => 0);
+/** The open dialogs and sheets, with the uppermost last. */
+export const useOverlays = create<{ ids: string[] }>(() => ({ ids: [] }));
 
 interface Props {
   placement: 'center' | 'flex-end';
@@ -28,21 +29,24 @@ export function Overlay(props: Props): ReactElement | null {
 }
 
 function OpenOverlay({ placement, onDismiss, dismissOnBackdrop, children }: Props): ReactElement {
+  const id = useId();
   const { colors } = useAppTheme();
-  const insets = useSafeAreaInsets();
+  const paddingTop = useSafeAreaInsets().top + spacing.lg;
+  const keyboardTop = useKeyboardTop();
+  const covered = useOverlays(({ ids }) => ids.slice(0, -1).includes(id));
   useAndroidBack(onDismiss);
   useEffect(() => {
-    useOverlayCount.setState((count) => count + 1);
-    return () => useOverlayCount.setState((count) => count - 1);
-  }, []);
+    useOverlays.setState(({ ids }) => ({ ids: [...ids, id] }));
+    return () => useOverlays.setState(({ ids }) => ({ ids: ids.filter((other) => other !== id) }));
+  }, [id]);
 
+  const height = Number.isFinite(keyboardTop) ? keyboardTop : '100%';
   return (
     <Portal>
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
-        accessibilityViewIsModal
+      <View
+        aria-hidden={covered}
         onAccessibilityEscape={onDismiss}
+        style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
       >
         <Pressable
           testID="backdrop"
@@ -51,16 +55,12 @@ function OpenOverlay({ placement, onDismiss, dismissOnBackdrop, children }: Prop
           style={StyleSheet.absoluteFill}
           onPress={dismissOnBackdrop ? onDismiss : undefined}
         />
-        <View
-          style={[styles.stage, { justifyContent: placement, marginTop: insets.top + spacing.lg }]}
-        >
+        <View style={[styles.stage, { justifyContent: placement, height, paddingTop }]}>
           {children}
         </View>
-      </KeyboardAvoidingView>
+      </View>
     </Portal>
   );
 }
 
-const styles = StyleSheet.create({
-  stage: { flex: 1, alignItems: 'center', pointerEvents: 'box-none' },
-});
+const styles = StyleSheet.create({ stage: { alignItems: 'center', pointerEvents: 'box-none' } });
