@@ -1,8 +1,12 @@
-import { readCapabilities } from './capabilities';
 import { applyCheck, applyLayer, newWmsSource } from './sourceChecks';
-import { FOREST_SERVICE } from './testing/capabilitiesXml';
 
-const catalog = readCapabilities(FOREST_SERVICE)!;
+const layers = ['EPSG:3857', 'EPSG:3857', null].map((mercatorCode, n) => ({
+  name: `layer${n}`,
+  title: `Layer ${n}`,
+  group: null,
+  mercatorCode,
+}));
+const catalog = { version: '1.3.0', imageFormat: 'image/png', layers };
 const fresh = newWmsSource('id', 'https://maps.example/wms');
 const chosen = applyLayer(fresh, catalog, catalog.layers[0]!);
 const offering = (...indexes: number[]) => ({
@@ -12,7 +16,7 @@ const offering = (...indexes: number[]) => ({
 
 it('leaves a new source off until a layer is chosen', () => {
   expect(applyCheck(fresh, catalog)).toMatchObject({ enabled: false, problem: null });
-  expect(chosen).toMatchObject({ enabled: true, layer: 'stands', title: 'Forest stands' });
+  expect(chosen).toMatchObject({ enabled: true, layer: 'layer0', title: 'Layer 0' });
 });
 
 it('enables a source again when its service is back', () => {

@@ -17,5 +17,5 @@ export async function fetchCatalog(serviceUrl: string): Promise<WmsCatalog | Wms
   if (reply.bytes.length > LARGEST_DOCUMENT_BYTES) return 'tooLarge';
   let xml = '';
   for await (const text of decodeXmlText(streamBytes(reply.bytes))) xml += text;
-  return readCapabilities(xml) ?? 'notWms';
+  return (await readCapabilities(xml)) ?? 'notWms';
 }

@@ -7,7 +7,7 @@ import { spacing, TOUCH_TARGET_DP } from '@ui/theme';
 
 const MARGIN_DP = spacing.xl;
 const RAIL_DP = TOUCH_TARGET_DP + spacing.md;
-const ATTRIBUTION_DP = spacing.xl;
+const SCALE_AND_CREDITS_DP = 44;
 
 /** The rectangle as it is shown: always where its corners can be reached. */
 export function usePickerFrame(): PickerFrame {
@@ -20,8 +20,9 @@ export function usePickerFrame(): PickerFrame {
     left: insets.left + MARGIN_DP,
     top: insets.top + MARGIN_DP,
     right: width - insets.right - RAIL_DP - MARGIN_DP,
-    bottom: height - cardHeightDp - ATTRIBUTION_DP - MARGIN_DP,
+    bottom: height - cardHeightDp - SCALE_AND_CREDITS_DP - MARGIN_DP,
   };
-  const centred = { ...room, left: width - room.right, top: room.top + TOUCH_TARGET_DP };
-  return fitFrame(dragged ?? centred, room);
+  // Starts clear of the screen's edge, where a drag would be Android's back gesture.
+  const first = { ...room, left: room.left + MARGIN_DP, top: room.top + MARGIN_DP };
+  return fitFrame(dragged ?? first, room);
 }

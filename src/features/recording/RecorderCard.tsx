@@ -27,13 +27,17 @@ export function RecorderCard(): ReactElement | null {
   return extendedOn && session ? <OpenRecorder session={session} /> : null;
 }
 
-function useTrackOnMap(): void {
+function useTrackOnMap({ pointCount, last }: TrackSession): void {
+  const start = pointCount === 1 ? last : null;
   const segments = useTrackStore((state) => state.segments);
   const setSketches = useMapViewStore((view) => view.setSketches);
   useEffect(() => {
     const geometry = geometryOfTrack(segments);
     setSketches('recording', geometry ? [{ key: 'track', geometry, color: TRACK_COLOR }] : []);
   }, [segments, setSketches]);
+  useEffect(() => {
+    if (start) useMapViewStore.getState().centreOn(start);
+  }, [start]);
   useEffect(() => () => setSketches('recording', []), [setSketches]);
 }
 
@@ -44,10 +48,10 @@ function OpenRecorder({ session }: { session: TrackSession }): ReactElement | nu
   const toolOpen = useMapViewStore((view) => view.tool !== null);
   const [stopping, setStopping] = useState(false);
   const running = session.state === 'recording';
-  useTrackOnMap();
+  useTrackOnMap(session);
 
   async function stop(): Promise<void> {
-    await pauseRecorder();
+    await attempt(pauseRecorder);
     setStopping(true);
   }
 
@@ -64,12 +68,7 @@ function OpenRecorder({ session }: { session: TrackSession }): ReactElement | nu
           color={theme.colors.primary}
           onPress={running ? () => attempt(pauseRecorder) : recordTrack}
         />
-        <IconAction
-          icon="stop"
-          label={t('stop')}
-          color={theme.colors.error}
-          onPress={() => attempt(stop)}
-        />
+        <IconAction icon="stop" label={t('stop')} color={theme.colors.error} onPress={stop} />
       </View>
       {running && reach === 'screen' && (
         <Text variant="bodySmall" style={[styles.note, { color: theme.colors.warning }]}>

@@ -190,6 +190,13 @@ describe('when storage fails', () => {
     mockLibrary.db.script(
       `CREATE TRIGGER refusal BEFORE ${event} BEGIN SELECT RAISE(ABORT, 'disk is full'); END`,
     );
+  async function readSaved(fileId: string) {
+    const rows = await mockLibrary.db.all<{ id: string }>('SELECT id FROM features');
+    const features = await Promise.all(
+      rows.map(({ id }) => readFeature(mockLibrary, { fileId, id })),
+    );
+    return features.map((feature) => feature!.geometry);
+  }
   const relent = () => mockLibrary.db.script('DROP TRIGGER refusal');
 
   it('says so, and writes the held fixes with the next', async () => {
@@ -202,21 +209,31 @@ describe('when storage fails', () => {
     expect((await journal()).samples).toHaveLength(4);
   });
 
+  it('still turns the GPS off, and saves the held fixes with the track', async () => {
+    const app = await recordInBackground();
+    await refuse('INSERT ON track_samples');
+    await walkTo(40, 60);
+    await expect(app.pauseRecorder()).rejects.toThrow('disk is full');
+    expect(mockPhone).toMatchObject({ taskOptions: null, watcher: null });
+
+    await relent();
+    const file = await addFile(mockLibrary, { name: 'Walks', folderId: null });
+    await app.saveTrack(file.id, 'Morning');
+    expect(measureGeometry((await readSaved(file.id))[0]!).lengthM).toBeCloseTo(60);
+  });
+
   it('saves the track and clears the journal together or not at all', async () => {
     const app = await recordInBackground();
     await app.pauseRecorder();
     const file = await addFile(mockLibrary, { name: 'Walks', folderId: null });
-    const savedIds = () => mockLibrary.db.all<{ id: string }>('SELECT id FROM features');
     await refuse('DELETE ON track_session');
     await expect(app.saveTrack(file.id, 'Morning')).rejects.toThrow('disk is full');
-    expect([await savedIds(), (await journal()).samples.length]).toEqual([[], 2]);
+    expect([await readSaved(file.id), (await journal()).samples.length]).toEqual([[], 2]);
 
     await relent();
     await app.saveTrack(file.id, 'Morning');
     expect(await journal()).toEqual({ session: null, samples: [] });
-    const [saved] = await savedIds();
-    const { run } = (await readFeature(mockLibrary, { fileId: file.id, id: saved!.id }))!
-      .geometry[0]!;
+    const { run } = (await readSaved(file.id))[0]![0]!;
     expect([run.xyz[2], run.xyz[5], ...run.times!]).toEqual([
       100,
       130,

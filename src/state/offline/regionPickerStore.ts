@@ -3,6 +3,7 @@ import { create } from 'zustand';
 import type { PickerFrame } from '@core/offline/pickerFrame';
 
 import { useMapViewStore } from '../mapViewStore';
+import { showNotice } from '../noticeStore';
 
 const TOOL_ID = 'region';
 
@@ -27,9 +28,12 @@ export function useIsPickingRegion(): boolean {
   return useMapViewStore((view) => view.tool?.id === TOOL_ID);
 }
 
+/** Takes the map from no other tool: that would strand a half-drawn shape. */
 export function openRegionPicker(): void {
+  const { tool, takeOver } = useMapViewStore.getState();
+  if (tool && tool.id !== TOOL_ID) return showNotice('offline:picker.finishDrawing');
   useRegionPicker.setState({ dragged: null });
-  useMapViewStore.getState().takeOver({ id: TOOL_ID });
+  takeOver({ id: TOOL_ID });
 }
 
 export function closeRegionPicker(): void {

@@ -14,6 +14,7 @@ import { openTileShelf } from '@data/offline/tileShelf';
 
 import { attempt } from '../noticeStore';
 import { selectExtendedOn, usePreferences } from '../preferencesStore';
+import { closeRegionPicker } from './regionPickerStore';
 
 export { openTileShelf };
 
@@ -64,6 +65,7 @@ export async function eraseRegion(id: string): Promise<void> {
 export async function launchDownloads(): Promise<void> {
   usePreferences.subscribe((now, before) => {
     if (selectExtendedOn(now) === selectExtendedOn(before)) return;
+    closeRegionPicker();
     queue?.interrupt();
     void attempt(wakeDownloads);
   });

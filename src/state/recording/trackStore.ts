@@ -27,6 +27,7 @@ import {
   readJournal,
 } from '@data/recording/trackJournal';
 
+import { useLocationStore } from '../locationStore';
 import { attempt, showNotice } from '../noticeStore';
 
 export type { RecordingNotice };
@@ -86,6 +87,7 @@ const startWatching = (): Promise<void> => startScreenFeed((fix) => void acceptF
 /** Starts a recording, or resumes the paused one. False if location is denied. */
 export async function runRecorder(notice: RecordingNotice): Promise<boolean> {
   if (!(await askLocationAccess())) return false;
+  await useLocationStore.getState().refreshAccess();
   await inTurn(async ({ db, now }) => {
     const isNew = useTrackStore.getState().session === null;
     await startWatching();
@@ -96,6 +98,9 @@ export async function runRecorder(notice: RecordingNotice): Promise<boolean> {
     if (access === 'granted') await goBackground(notice);
     else if (access === 'askable' && isNew) useTrackStore.setState({ reach: 'asking' });
   });
+  // The map's dot knows where the track begins; a new watch may stay silent until the user moves.
+  const { fix } = useLocationStore.getState();
+  if (fix) await acceptFixes([fix]);
   return true;
 }
 
@@ -108,11 +113,19 @@ export async function answerBackgroundAsk(allow: boolean, notice: RecordingNotic
   });
 }
 
+/** Stops the GPS first, so that a full disk cannot keep it running. */
 async function pauseAt(library: Library, time: number): Promise<void> {
-  await writeFixes(library);
-  const session = await changeSession(library.db, (stored) => pauseSession(stored, time));
-  useTrackStore.setState({ session, reach: 'screen' });
+  const pause = (session: TrackSession): TrackSession => pauseSession(session, time);
   await stopFeeds();
+  try {
+    await writeFixes(library);
+    await changeSession(library.db, pause);
+  } finally {
+    useTrackStore.setState(({ session }) => ({
+      session: session && pause(session),
+      reach: 'screen',
+    }));
+  }
 }
 
 export function pauseRecorder(): Promise<void> {
@@ -122,19 +135,21 @@ export function pauseRecorder(): Promise<void> {
 /** The journal is cleared in the transaction that saves, so a kill neither loses nor doubles it. */
 export function saveTrack(fileId: string, name: string): Promise<void> {
   return inTurn(async (library) => {
+    await writeFixes(library);
     const geometry = geometryOfTrack(useTrackStore.getState().segments);
     if (!geometry) throw new AppError('recording:tooShort', 'The track needs two points');
     const look = { color: TRACK_COLOR, iconId: null };
     const track = { name, description: '', geometry, ...look, meta: {}, photos: [] };
+    await showFile(library, fileId, true);
     await addFeature(library, fileId, track, clearJournal);
     useTrackStore.setState(IDLE);
-    await showFile(library, fileId, true);
   });
 }
 
 export function discardTrack(): Promise<void> {
   return inTurn(async ({ db }) => {
     await db.transaction(clearJournal);
+    unwritten = [];
     useTrackStore.setState(IDLE);
   });
 }
