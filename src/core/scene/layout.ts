@@ -1,4 +1,4 @@
-import { boxHolds, boxOfView } from './box';
+import { boxHolds, boxOfView, type WorldBox } from './box';
 import { joinByCell, joinOverlapping, spotInside, spotOf, type Spot } from './clusters';
 import type { Crowd } from './crowd';
 import type { Piece } from './piece';
@@ -67,6 +67,20 @@ function chooseShapes(
   return { shapes, leftOver, crowdedTiers };
 }
 
+/** Where few cells hold anything, finer ones keep an outlier from vanishing into a cluster. */
+function crowdsInView(
+  tree: PieceTree,
+  view: WorldBox,
+  depth: number,
+  finer = MAX_REFINEMENTS,
+): (Crowd | Piece)[] {
+  const found: (Crowd | Piece)[] = [];
+  findCrowds(tree, view, depth, found);
+  return finer > 0 && found.length <= FEW_CELLS
+    ? crowdsInView(tree, view, depth + 1, finer - 1)
+    : found;
+}
+
 export function layOutScene(index: SceneIndex, viewport: Viewport, maxItems: number): SceneLayout {
   const view = boxOfView(viewport, MARGIN_DP);
   const scale = worldDp(steppedZoom(viewport.zoom));
@@ -82,14 +96,9 @@ export function layOutScene(index: SceneIndex, viewport: Viewport, maxItems: num
   const maxSpots = maxItems - shapes.length;
   const maxCandidates = CANDIDATES_PER_SPOT * maxSpots;
   const markedTiers = [...crowdedTiers, ...index.tiers.slice(firstMarkedTier)];
-  const members: (Crowd | Piece)[] = [];
+  let members: (Crowd | Piece)[] = [];
   if (!markedTiers.every((tree) => findPieces(tree, view, members, maxCandidates))) {
-    // Where few cells hold anything, finer ones keep an outlier from vanishing into a cluster.
-    for (let finer = 0; finer <= MAX_REFINEMENTS; finer++) {
-      members.length = 0;
-      for (const tree of markedTiers) findCrowds(tree, view, depth + finer, members);
-      if (members.length > FEW_CELLS) break;
-    }
+    members = markedTiers.flatMap((tree) => crowdsInView(tree, view, depth));
   }
 
   let candidates = leftOver.concat(members.map(spotOf));
