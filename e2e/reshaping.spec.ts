@@ -146,7 +146,7 @@ test('a long track shows few handles, and keeps its times and elevations when on
   await openEditor(app, 'Hike', 'Ridge');
   await expect(app.text('Zoom in to reach every point.')).toBeVisible();
   expect(await vertexHandles(app).count()).toBeLessThanOrEqual(40);
-  await map.drag(places[0]!, metresOut(-600, -300));
+  await map.drag(places[0]!, metresOut(-500, -100));
   await app.shoot('reshape-track');
   await app.button('Finish').click();
   await expect(app.text('Shape saved')).toBeVisible();
@@ -156,7 +156,7 @@ test('a long track shows few handles, and keeps its times and elevations when on
   expect(kml.match(/<when>.*?<\/when>/g)?.join('')).toBe(whens.join(''));
   const [moved, ...others] = [...kml.matchAll(/<gx:coord>(.*?)</g)].map(([, text]) => text!);
   expect(others.join()).toBe(coords.slice(1).join());
-  expect(Number(moved!.split(' ')[1])).toBeCloseTo(metresOut(-600, -300).lat, 4);
+  expect(Number(moved!.split(' ')[1])).toBeCloseTo(metresOut(-500, -100).lat, 4);
 });
 
 test('a saved waypoint is moved to typed coordinates', async ({ app }) => {

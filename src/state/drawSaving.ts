@@ -14,6 +14,7 @@ import { addFeature, updateFeature } from '@data/library/featureActions';
 import { showFile } from '@data/library/fileActions';
 import { findFile } from '@data/library/fileRows';
 
+import { keepDraft } from './draftKeeper';
 import { closeDraft, useDrawStore } from './drawStore';
 import { attempt, showError, showNotice } from './noticeStore';
 
@@ -23,6 +24,7 @@ export function resumeEditing(): void {
 
 export function nameDraft(name: string): void {
   useDrawStore.setState(({ draft }) => ({ draft: draft && withName(draft, name) }));
+  void attempt(() => keepDraft(useDrawStore.getState().draft));
 }
 
 /** Only the geometry is written, so other changes to the feature since it was opened remain. */

@@ -188,5 +188,8 @@ export async function editShape({ fileId, id }: FeatureRef): Promise<void> {
   const content = { name, description, color, iconId, meta, photos };
   const draft = openDraft({ mode: 'reshape', ref: { fileId, id }, content }, geometry);
   // Someone who tapped a long track has already zoomed to the stretch that they mean to edit.
-  if ((await begin(draft)) && !useDrawStore.getState().layout?.handles.length) fitDraft(draft);
+  const { selected } = useMapViewStore.getState();
+  const wasTapped = selected?.fileId === fileId && selected.id === id;
+  if (!(await begin(draft))) return;
+  if (!wasTapped || !useDrawStore.getState().layout?.handles.length) fitDraft(draft);
 }

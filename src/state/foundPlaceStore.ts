@@ -41,7 +41,9 @@ export function showFoundPlace({ lon, lat }: LonLat, name = '', detail = ''): vo
   useFoundPlace.setState({ found: { place: { lon, lat }, name, detail } });
   const map = useMapViewStore.getState();
   const geometry = [partFromTuples('point', [[lon, lat]])];
-  map.setSketches(SKETCH_OWNER, [{ key: 'found', geometry, color: `${DRAFT_COLOR}FF` }]);
+  map.setSketches(SKETCH_OWNER, [
+    { key: 'found', geometry, color: `${DRAFT_COLOR}FF`, iconId: 'builtin:crosshairs' },
+  ]);
   map.centreOn({ lon, lat }, name ? ADDRESS_ZOOM : PLACE_ZOOM);
 }
 
