@@ -57,8 +57,7 @@ export function dragHandle(handle: ShapeHandle, to: ViewPoint): void {
 export function endDrag(handle: ShapeHandle, completed: boolean): void {
   const { drag } = useDrawStore.getState();
   if (!sameAddress(handle, drag)) return;
-  if (completed) commit(drag);
-  else useDrawStore.setState({ drag: null });
+  changeDraft((draft) => (drag && completed ? recordEdit(draft, drag) : draft));
 }
 
 export function deleteSelectedVertex(): void {

@@ -6,9 +6,10 @@ import { addFile, eraseFiles, showFile } from '@data/library/fileActions';
 import { findFile } from '@data/library/fileRows';
 import type { Library } from '@data/library/libraryHandle';
 import { openTestLibrary, sampleContent } from '@data/testing/testLibrary';
+import { exportedText, featuresOf, importContent, kmlOf } from '@data/testing/transferHelpers';
 
 import { keepDraft } from './draftKeeper';
-import { dragHandle, endDrag, placeWaypointAtFix } from './drawActions';
+import { dragHandle, endDrag, placeWaypointAtFix, pressHandle } from './drawActions';
 import { finishDrawing, nameDraft, saveDraftTo } from './drawSaving';
 import { closeDraft, editShape, saveWaypointAt, startDrawing, useDrawStore } from './drawStore';
 import { useMapViewStore } from './mapViewStore';
@@ -140,6 +141,28 @@ describe('a saved shape', () => {
     await editShape(ref);
     await finishDrawing();
     expect(await findFile(mockLibrary.db, file.id)).toEqual(before);
+  });
+
+  it('cannot be opened from a GPX file', async () => {
+    const file = await importContent(mockLibrary, '<gpx><wpt lat="1" lon="2"/></gpx>');
+    const [waypoint] = await featuresOf(mockLibrary, file.id);
+    await expect(editShape(waypoint!)).rejects.toMatchObject({ code: 'files:readOnly' });
+    expect(map().tool).toBeNull();
+  });
+
+  it('exports with only the edited one of its parts changed', async () => {
+    const line = (text: string) => `<LineString><coordinates>${text}</coordinates></LineString>`;
+    const kml = (text: string) =>
+      kmlOf(
+        `<Placemark><MultiGeometry>${line('1.0,1.0,5 1.0,2.0,6')}${line(text)}</MultiGeometry></Placemark>`,
+      );
+    const file = await importContent(mockLibrary, kml('2,1 2,2'));
+    await editShape((await featuresOf(mockLibrary, file.id))[0]!);
+    pressHandle(vertexHandles()[3]!);
+    tap(3, 3);
+    tap(4, 4);
+    await finishDrawing();
+    expect(await exportedText(mockLibrary, file.id)).toBe(kml('2,1 2,2 3,3 4,4'));
   });
 
   it('follows one finger at a time, and drops an interrupted drag', async () => {

@@ -2,7 +2,7 @@ import { emptyShape, openDraft, recordEdit, undoEdit } from '@core/drawing/shape
 import { planMove, planRemove } from '@core/drawing/shapeEdits';
 import { ringThrough, windingTrack, withHole } from '@core/geometry/testing/shapes';
 
-import { openTestLibrary, sampleContent } from '../testing/testLibrary';
+import { memoryBlobs, openTestLibrary, sampleContent } from '../testing/testLibrary';
 import { clearDraftRows, readDraftRows, writeDraftRows } from './draftRows';
 
 const { geometry: _unused, ...content } = sampleContent({ name: `O'Hara "5"` });
@@ -30,6 +30,22 @@ describe('the stored draft', () => {
     expect(run.mock.calls.map(([statement]) => statement)).toEqual([
       expect.stringContaining('draft_history'),
     ]);
+  });
+
+  it('keeps the images of its feature from the sweep, until it is cleared', async () => {
+    const stored = new Map(['photo', 'icon', 'stray'].map((hash) => [hash, new Uint8Array()]));
+    const { db, sweep } = await openTestLibrary({ blobs: memoryBlobs(stored) });
+    const photos = [{ blob: 'photo', width: 1, height: 1, takenAt: null }];
+    const purpose = {
+      ...opened.purpose,
+      content: { ...content, photos, iconId: 'image:icon' as const },
+    };
+    await writeDraftRows(db, { ...opened, purpose }, null);
+    await sweep();
+    expect([...stored.keys()]).toEqual(['photo', 'icon']);
+    await clearDraftRows(db);
+    await sweep();
+    expect(stored.size).toBe(0);
   });
 
   it('gives way to the next draft, and can be cleared', async () => {

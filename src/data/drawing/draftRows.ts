@@ -1,12 +1,25 @@
 import { openDraft, type DraftPurpose, type ShapeDraft } from '@core/drawing/shapeDraft';
 import { applyEdit } from '@core/drawing/shapeEdits';
+import { imageOfIcon } from '@core/model/feature';
 import { createGeometryUnpacker, packGeometries } from '@core/model/packGeometry';
 
 import type { Sql } from '../database/sqlDatabase';
 
 type DraftSteps = Pick<ShapeDraft, 'done' | 'undone'>;
 
+/** A feature that is deleted while its shape is edited can be saved again, so its images stay. */
+async function pinImages(tx: Sql, purpose: DraftPurpose | null): Promise<void> {
+  await tx.run(`DELETE FROM blob_pins WHERE owner = 'draft'`);
+  if (purpose?.mode !== 'reshape') return;
+  const { photos, iconId } = purpose.content;
+  const hashes = [imageOfIcon(iconId), ...photos.map(({ blob }) => blob)].filter(Boolean);
+  await tx.run(`REPLACE INTO blob_pins (owner, hash) SELECT 'draft', value FROM json_each(?)`, [
+    JSON.stringify(hashes),
+  ]);
+}
+
 export async function clearDraftRows(tx: Sql): Promise<void> {
+  await pinImages(tx, null);
   await tx.script('DELETE FROM draft_shape; DELETE FROM draft_history');
 }
 
@@ -17,6 +30,7 @@ export async function writeDraftRows(
   stored: ShapeDraft | null,
 ): Promise<void> {
   if (stored?.original !== original || stored.purpose !== purpose) {
+    await pinImages(tx, purpose);
     await tx.run('REPLACE INTO draft_shape VALUES (1, ?, ?)', [
       JSON.stringify(purpose),
       packGeometries([original]).bytes,
