@@ -1,6 +1,6 @@
 import { boxHolds, boxOfView, type WorldBox } from './box';
 import { joinByCell, joinOverlapping, spotInside, spotOf, type Spot } from './clusters';
-import type { Crowd } from './crowd';
+import { isCrowd } from './crowd';
 import type { Piece } from './piece';
 import { findCrowds, findPieces, type PieceTree } from './pieceTree';
 import { POINT_TIER, type SceneIndex } from './sceneIndex';
@@ -59,6 +59,7 @@ function chooseShapes(
     }
     if (found.length > room && found.length <= MAX_OUTLINE_CHECKS) {
       found = found.filter((piece) => boxHolds(view, piece) || shapeReaches(piece, view));
+      found.sort((a, b) => b.halfWidth + b.halfHeight - a.halfWidth - a.halfHeight);
     }
     found.forEach((piece, at) =>
       at < room ? shapes.push(piece) : leftOver.push(spotInside(piece, inner)),
@@ -67,18 +68,17 @@ function chooseShapes(
   return { shapes, leftOver, crowdedTiers };
 }
 
-/** Where few cells hold anything, finer ones keep an outlier from vanishing into a cluster. */
-function crowdsInView(
-  tree: PieceTree,
+/** One spot for each cell. Where few hold a crowd, finer cells keep an outlier out of its cluster. */
+function spotsByCell(
+  trees: readonly PieceTree[],
   view: WorldBox,
   depth: number,
   finer = MAX_REFINEMENTS,
-): (Crowd | Piece)[] {
-  const found: (Crowd | Piece)[] = [];
-  findCrowds(tree, view, depth, found);
-  return finer > 0 && found.length <= FEW_CELLS
-    ? crowdsInView(tree, view, depth + 1, finer - 1)
-    : found;
+): Spot[] {
+  const found = trees.map((tree) => findCrowds(tree, view, depth, []));
+  return finer > 0 && found.every((members) => members.filter(isCrowd).length <= FEW_CELLS)
+    ? spotsByCell(trees, view, depth + 1, finer - 1)
+    : joinByCell(found.flat().map(spotOf), depth);
 }
 
 export function layOutScene(index: SceneIndex, viewport: Viewport, maxItems: number): SceneLayout {
@@ -96,12 +96,11 @@ export function layOutScene(index: SceneIndex, viewport: Viewport, maxItems: num
   const maxSpots = maxItems - shapes.length;
   const maxCandidates = CANDIDATES_PER_SPOT * maxSpots;
   const markedTiers = [...crowdedTiers, ...index.tiers.slice(firstMarkedTier)];
-  let members: (Crowd | Piece)[] = [];
-  if (!markedTiers.every((tree) => findPieces(tree, view, members, maxCandidates))) {
-    members = markedTiers.flatMap((tree) => crowdsInView(tree, view, depth));
-  }
-
-  let candidates = leftOver.concat(members.map(spotOf));
+  const pieces: Piece[] = [];
+  const few = markedTiers.every((tree) => findPieces(tree, view, pieces, maxCandidates));
+  let candidates = leftOver.concat(
+    few ? pieces.map(spotOf) : spotsByCell(markedTiers, view, depth),
+  );
   for (let cellDepth = depth; ; cellDepth--) {
     if (candidates.length <= maxCandidates) {
       const spots = joinOverlapping(candidates, view.x, scale);

@@ -96,9 +96,9 @@ export function findCrowds(
   view: WorldBox,
   depth: number,
   found: (Crowd | Piece)[],
-): void {
+): (Crowd | Piece)[] {
   const crowd = crowdOfTree(node);
-  if (!crowd || !boxesMeet(crowd, view)) return;
+  if (!crowd || !boxesMeet(crowd, view)) return found;
   const { pieces, quarters } = node;
   if (depth <= 0 || (pieces && pieces.length > LEAF_PIECES)) {
     found.push(crowd);
@@ -109,4 +109,5 @@ export function findCrowds(
       if (quarters[at]) findCrowds(quarters[at]!, view, depth - 1, found);
     }
   }
+  return found;
 }

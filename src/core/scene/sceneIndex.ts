@@ -9,6 +9,7 @@ import type { Sketch } from './sceneTypes';
 
 /** The tier of points, and of shapes too small to see at any zoom. */
 export const POINT_TIER = 28;
+const ISLET_TIERS = 1;
 const EXTENT_SLICES = 36;
 
 /** Tier t holds the shapes that are about 2^-t of the world across. */
@@ -127,8 +128,16 @@ export class SceneIndex {
   }
 
   private place({ pieces }: Subject, present: boolean): void {
+    // An islet is drawn along with its mainland. A marker of its own would be far larger than it.
+    const smallestTier =
+      pieces.length > 1
+        ? pieces.reduce((least, piece) => Math.min(least, tierOfPiece(piece)), POINT_TIER) +
+          ISLET_TIERS
+        : POINT_TIER;
     for (let at = 0; at < pieces.length; at++) {
-      placePiece(this.tiers[tierOfPiece(pieces[at]!)]!, pieces[at]!, present);
+      const piece = pieces[at]!;
+      const tier = piece.traces ? Math.min(tierOfPiece(piece), smallestTier) : POINT_TIER;
+      placePiece(this.tiers[tier]!, piece, present);
     }
   }
 }

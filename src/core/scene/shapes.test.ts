@@ -101,6 +101,30 @@ describe('the 180th meridian', () => {
   });
 });
 
+it('fills a ring round the South Pole down to the pole', () => {
+  const coast = partFromTuples('polygon', [
+    [-150, -70],
+    [-60, -65],
+    [30, -70],
+    [120, -68],
+  ]);
+  const stage = stageOf([drawable('Antarctica', coast)]);
+  const view = phoneView(0, -70, 2);
+  stage.compose(view);
+  expect(stage.tap(view, { lon: 10, lat: -82 })).toMatchObject({
+    features: [{ id: 'Antarctica' }],
+  });
+  expect(stage.tap(view, { lon: 10, lat: -50 })).toMatchObject({ features: [] });
+});
+
+it('draws an islet along with its mainland, and gives it no marker', () => {
+  const country = drawable('a', squareAt(25, 55, 0.02), squareAt(25.03, 55, 1e-5));
+  expect(stageOf([country]).compose(phoneView(25, 55, 12))).toMatchObject({
+    markers: [],
+    shapes: [{ kind: 'polygon' }, { kind: 'polygon' }],
+  });
+});
+
 describe('degenerate geometry', () => {
   const view = phoneView(25, 55, 12);
 

@@ -43,6 +43,9 @@ function thinPiece(
   const [outline, ...holeTraces] = piece.traces!;
   const xy = thinTrace(outline!, clip, tolerance, allowance);
   if (!xy) return null;
+  // A loop can thin down to its first vertex twice, which is no line.
+  if (xy.length === 4 && xy[0] === xy[2] && xy[1] === xy[3])
+    xy.splice(2, 2, ...outline!.xy.slice(2, 4));
   const isRing = (ring: number[]) => piece.kind === 'polygon' && ring.length >= 8;
   const rings: [xy: number[], shift: number][] = [];
   let left = allowance - xy.length / 2;
@@ -69,7 +72,10 @@ function drawShape(
   const zoom = steppedZoom(viewport.zoom);
   const around = boxOfView(viewport, CLIP_MARGIN_DP);
   const clip = boxHolds(around, piece) ? null : around;
-  const finest = TOLERANCE_DP / worldDp(zoom);
+  const finest = Math.min(
+    TOLERANCE_DP / worldDp(zoom),
+    Math.max(piece.halfWidth, piece.halfHeight) / 2,
+  );
   for (let tolerance = finest; ; tolerance *= 2) {
     // Past the size of the world, only edges that go round it are left, and they all must stay.
     const shape = thinPiece(piece, clip, tolerance, tolerance > 1 ? Infinity : allowance);

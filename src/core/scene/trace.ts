@@ -18,6 +18,8 @@ export interface Trace extends WorldBox {
 const MAX_EDGE = 0.25;
 /** Longer traces are measured while they load, and so never during a pan. */
 const EAGER_VERTICES = 64;
+/** Files round their edges of the world to 179.9999 as often as to 180. */
+const ALL_ROUND_DEGREES = 359.999;
 const { abs, sqrt } = Math;
 
 /** False for NaN and infinities, whose difference from themselves is NaN. */
@@ -48,7 +50,7 @@ export function traceRun({ xyz }: VertexRun, isRing: boolean): Trace | null {
     if (first < 0) first = at;
     else if (x - lastX > MAX_EDGE || lastX - x > MAX_EDGE) {
       // A ring's edge from −180 to 180 is how files close Antarctica or frame the whole world.
-      const spansWorld = isRing && abs(lon - lastLon) === 360;
+      const spansWorld = isRing && abs(lon - lastLon) > ALL_ROUND_DEGREES;
       const step = spansWorld ? (lon - lastLon) / 360 : offsetX(x, lastX);
       const pieces = Math.ceil(abs(step) / MAX_EDGE);
       for (let piece = 1; piece < pieces; piece++) {
@@ -67,6 +69,12 @@ export function traceRun({ xyz }: VertexRun, isRing: boolean): Trace | null {
     if (y > bottom) bottom = y;
   }
   if (first < 0) return null;
+  // A ring that ends a world away from its start encloses a pole, and is closed along that edge.
+  if (isRing && abs(lastX - xy[0]!) > 0.5) {
+    const poleY = top + bottom > 1 ? (bottom = 1) : (top = 0);
+    for (let part = 0; part <= 1; part += MAX_EDGE) xy.push(lastX + (xy[0]! - lastX) * part, poleY);
+    xy.push(xy[0]!, xy[1]!);
+  }
   const { x, y, halfWidth, halfHeight } = boxOfEdges(left, top, right, bottom);
   const strays = xy.length > 2 * EAGER_VERTICES ? measureStrays(xy) : null;
   return { x, y, halfWidth, halfHeight, xy, strays };

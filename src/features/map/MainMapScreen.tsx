@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -15,10 +15,10 @@ import { FoundPlaceCard } from '@features/search/FoundPlaceCard';
 import { LocationDeniedDialog } from '@features/shareLocation/LocationDeniedDialog';
 import { useWmsLayers } from '@features/wms/useWmsLayers';
 import { useMapGround } from '@state/mapBase';
-import { zoomIntoCluster } from '@state/mapCamera';
+import { travel, zoomIntoCluster } from '@state/mapCamera';
 import { useMapViewStore } from '@state/mapViewStore';
 import { judgeTap } from '@state/sceneStore';
-import { spacing, TOUCH_TARGET_DP } from '@ui/theme';
+import { spacing, TOUCH_TARGET_DP, useAppTheme } from '@ui/theme';
 
 import { FeatureChooser, openFeature } from './FeatureChooser';
 import { LiveMap } from './LiveMap';
@@ -32,8 +32,9 @@ import { WelcomeCard } from './WelcomeCard';
 const FIT_MARGIN_DP = 44;
 
 export function MainMapScreen(): ReactElement {
+  const { colors } = useAppTheme();
   const safe = useSafeAreaInsets();
-  const [footHeight, setFootHeight] = useState(0);
+  const foot = useRef<View>(null);
   const [choices, setChoices] = useState<FeatureListing[] | null>(null);
   const restingCamera = useMapViewStore((view) => view.settledViewport);
   const ground = useMapGround(restingCamera, useStoredTileLayers());
@@ -41,19 +42,24 @@ export function MainMapScreen(): ReactElement {
 
   const top = safe.top + spacing.md;
   const right = safe.right + spacing.md;
-  const insets: ViewInsets = {
-    top: safe.top + FIT_MARGIN_DP,
-    right: right + TOUCH_TARGET_DP + FIT_MARGIN_DP / 2,
-    bottom: footHeight + FIT_MARGIN_DP,
-    left: safe.left + FIT_MARGIN_DP,
-  };
-  useMapLife(insets);
+  // Measured when needed: a card often opens in the same moment as the move that must avoid it.
+  const withInsets = (move: (insets: ViewInsets) => void) =>
+    foot.current?.measure((_x, _y, _width, footHeight) =>
+      move({
+        top: safe.top + FIT_MARGIN_DP,
+        right: right + TOUCH_TARGET_DP + FIT_MARGIN_DP / 2,
+        bottom: footHeight + FIT_MARGIN_DP,
+        left: safe.left + FIT_MARGIN_DP,
+      }),
+    );
+  useMapLife(() => withInsets(travel));
 
   const tapMap = (position: LonLat) => {
     const { tool, select } = useMapViewStore.getState();
     if (tool) return tool.onTap?.(position);
     const outcome = judgeTap(position);
-    if (outcome?.kind === 'zoom') return zoomIntoCluster(outcome.extent, insets);
+    if (outcome?.kind === 'zoom')
+      return withInsets((insets) => zoomIntoCluster(outcome.extent, insets));
     const [first, ...others] = outcome?.features ?? [];
     if (!first) select(null);
     else if (others.length === 0) openFeature(first);
@@ -65,6 +71,7 @@ export function MainMapScreen(): ReactElement {
       <LiveMap ground={ground} overlays={overlays} onTap={tapMap} />
       <DrawingOverlay />
       <RegionPickerOverlay />
+      <View style={[styles.scrim, { height: safe.top, backgroundColor: colors.surface }]} />
       <View
         style={[
           styles.status,
@@ -73,10 +80,7 @@ export function MainMapScreen(): ReactElement {
       >
         <MapStatus blank={ground.blank} />
       </View>
-      <View
-        style={styles.foot}
-        onLayout={({ nativeEvent }) => setFootHeight(nativeEvent.layout.height)}
-      >
+      <View style={styles.foot} ref={foot} collapsable={false}>
         <MapFooter credits={ground.credits} />
         <WelcomeCard />
         <RecorderCard />
@@ -93,6 +97,8 @@ export function MainMapScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden' },
+  // Keeps the system's clock and icons legible on any tiles, light or dark.
+  scrim: { position: 'absolute', top: 0, left: 0, right: 0, opacity: 0.7, pointerEvents: 'none' },
   status: {
     position: 'absolute',
     gap: spacing.sm,

@@ -2,26 +2,20 @@ import { useFocusEffect, useIsFocused } from 'expo-router';
 import { useCallback, useEffect, useEffectEvent } from 'react';
 import { AppState } from 'react-native';
 
-import type { ViewInsets } from '@core/scene/extent';
 import { useLocationStore } from '@state/locationStore';
-import { restoreCamera, travel } from '@state/mapCamera';
+import { restoreCamera } from '@state/mapCamera';
 import { useMapViewStore } from '@state/mapViewStore';
 import { attempt } from '@state/noticeStore';
 import { startScene, useSceneStore } from '@state/sceneStore';
 
-/** Long enough for a card that opens with a destination to be measured, so the fit avoids it. */
-const LAYOUT_WAIT_MS = 60;
-
-function useTravel(insets: ViewInsets): void {
+function useTravel(travel: () => void): void {
   const focused = useIsFocused();
   const destination = useMapViewStore((view) => view.destination);
   const laidOut = useMapViewStore((view) => view.viewport !== null);
   const loadedFiles = useSceneStore((scene) => (scene.settled ? scene.fileIds : null));
-  const go = useEffectEvent(() => travel(insets));
+  const go = useEffectEvent(travel);
   useEffect(() => {
-    if (!focused || !laidOut) return;
-    const timer = setTimeout(go, LAYOUT_WAIT_MS);
-    return () => clearTimeout(timer);
+    if (focused && laidOut) go();
   }, [destination, focused, laidOut, loadedFiles]);
 }
 
@@ -46,12 +40,12 @@ function useLocationDot(): void {
   );
 }
 
-/** Everything that the Map tab keeps running. `insets` are the edges that its controls cover. */
-export function useMapLife(insets: ViewInsets): void {
+/** Everything that the Map tab keeps running. `travel` is called whenever a move may be due. */
+export function useMapLife(travel: () => void): void {
   useEffect(() => {
     void restoreCamera();
     void startScene();
   }, []);
-  useTravel(insets);
+  useTravel(travel);
   useLocationDot();
 }
