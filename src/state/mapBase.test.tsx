@@ -9,7 +9,10 @@ import { usePreferences } from './preferencesStore';
 
 jest.mock('@react-native-async-storage/async-storage', () => ({}));
 jest.mock('@data/network/connection', () => ({ watchConnection: async () => {} }));
-jest.mock('@data/tileProbe/probeTile');
+jest.mock('@data/tileProbe/probeTile', () => ({
+  probeTile: jest.fn(),
+  tileCacheDirectory: () => undefined,
+}));
 jest.useFakeTimers();
 
 const CAMERA = { center: { lon: 25, lat: 55 }, zoom: 12 };

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { Image, Platform } from 'react-native';
 
 import { partFromTuples } from '@core/model/geometry';
 import { regionOfViewport } from '@core/scene/region';
@@ -113,7 +113,7 @@ it('stands a named marker on its position, and has Android redraw it when its im
     { tracksViewChanges: false, anchor: { x: 0.5, y: 20 / 52 }, centerOffset: { x: 0, y: 6 } },
   ]);
   mockNative.redraw.mockClear();
-  fireEvent(screen.UNSAFE_getByProps({ source: { uri: 'file:///abc' } }), 'load');
+  fireEvent(screen.UNSAFE_getByType(Image), 'load');
   expect(mockNative.redraw).toHaveBeenCalledTimes(1);
 });
 
