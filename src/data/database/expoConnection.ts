@@ -4,8 +4,10 @@ import type { Sql } from './sqlDatabase';
 
 export async function openExpoConnection(): Promise<Sql> {
   const db = await openDatabaseAsync('library.db');
-  // The browser build has no write-ahead log, and keeps its rollback journal.
-  await db.execAsync('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL');
+  // Every page costs the browser's file system a call, so pages are large. The browser build has no
+  // write-ahead log, and keeps its rollback journal.
+  await db.execAsync(`PRAGMA page_size = 32768; PRAGMA cache_size = -32000;
+    PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL`);
   return {
     all: (statement, params = []) => db.getAllAsync(statement, params),
     run: async (statement, params = []) => {
