@@ -32,4 +32,5 @@ it('stores bytes once under their hash, and nothing of a failed write', async ()
   expect([...(await source.read(299_998, 10))]).toEqual([...BYTES.subarray(299_998)]);
   await blobs.remove(hash);
   expect(await blobs.has(hash)).toBe(false);
+  await expect(blobs.open(hash)).rejects.toThrow('No stored bytes');
 });

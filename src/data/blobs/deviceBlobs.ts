@@ -25,7 +25,11 @@ export async function openDeviceBlobs(): Promise<BlobStore> {
       }
     },
     has: async (hash) => fileOf(hash).exists,
-    open: async (hash) => sourceOfFile(fileOf(hash)),
+    open: async (hash) => {
+      // A missing file reports a size of 0, and would be exported or uploaded as empty.
+      if (!fileOf(hash).exists) throw new Error(`No stored bytes under ${hash}`);
+      return sourceOfFile(fileOf(hash));
+    },
     uriOf: async (hash) => fileOf(hash).uri,
     list: async () => folder.list().map((entry) => entry.name),
     remove: async (hash) => fileOf(hash).delete(),
