@@ -85,9 +85,9 @@ export function useMapGround(camera: MapCamera | null, stored: readonly TileLaye
       }
       if (stop.signal.aborted) return;
       setCheck((last) => ({
-        reachable: found,
+        reachable: found && online,
         blank: !covered,
-        recoveries: last.recoveries + Number(found && !last.reachable),
+        recoveries: last.recoveries + Number(found && online && !last.reachable),
       }));
       if (!found && online) timer = setTimeout(() => void attempt(check), PROBE_AGAIN_MS);
     };

@@ -39,8 +39,8 @@ it('loads a visible file page by page, and says how far it is', async () => {
   expect(statuses.some(({ progress }) => progress !== null && progress > 0 && progress < 1)).toBe(
     true,
   );
-  expect(statuses.filter(({ settled }) => settled)).toEqual([
-    { settled: true, progress: null, fileIds: [file.id] },
+  expect(statuses.filter(({ loadingIds }) => loadingIds.length === 0)).toEqual([
+    { current: true, progress: null, fileIds: [file.id], loadingIds: [] },
   ]);
 });
 
@@ -108,5 +108,5 @@ it('reports a file that cannot be read, and goes on with the others', async () =
   );
   expect(await countShown()).toBe(1);
   expect(errors).toEqual([failure]);
-  expect(statuses.at(-1)?.settled).toBe(true);
+  expect(statuses.at(-1)).toMatchObject({ current: true, loadingIds: [] });
 });

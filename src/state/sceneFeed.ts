@@ -6,12 +6,14 @@ import { listFiles, type StoredFile } from '@data/library/fileRows';
 import type { Library } from '@data/library/libraryHandle';
 
 export interface FeedStatus {
-  /** Whether the index is known to match the library. */
-  settled: boolean;
+  /** False from a change in the library until the feed has looked at it. */
+  current: boolean;
   /** How much of the files that are still loading has arrived, from 0 to 1. Null if none is. */
   progress: number | null;
   /** The visible files. */
   fileIds: readonly string[];
+  /** Those of them that have not fully arrived. */
+  loadingIds: readonly string[];
 }
 
 interface FedFile {
@@ -48,7 +50,7 @@ export class SceneFeed {
       else if (event.type === 'tree' || event.type === 'content') this.treeStale = true;
       else return;
       if (event.type === 'content') this.staleFiles.add(event.fileId);
-      this.report(false);
+      this.report();
       void this.catchUp();
     });
   }
@@ -64,7 +66,7 @@ export class SceneFeed {
       await this.step(pace).catch(this.onError);
       more = this.treeStale || this.staleFeatures.length > 0 || this.loading().length > 0;
       if (!more) this.running = null;
-      this.report(!more);
+      this.report();
     }
     for (const fileId of this.fed.keys()) {
       while (!this.running && this.index.catalogue(fileId, CATALOGUE_STEP)) await pace();
@@ -92,7 +94,7 @@ export class SceneFeed {
       .map(({ file }) => file.id);
     gone.forEach((fileId) => this.fed.delete(fileId));
     this.index.removeFiles(gone);
-    for (const file of [...visible.values()].sort((a, b) => a.featureCount - b.featureCount)) {
+    for (const file of visible.values()) {
       if (this.fed.has(file.id)) continue;
       this.fed.set(file.id, {
         file,
@@ -125,18 +127,22 @@ export class SceneFeed {
     this.index.settle();
   }
 
+  /** Smallest first. */
   private loading(): FedFile[] {
-    return [...this.fed.values()].filter(({ pages }) => pages);
+    return [...this.fed.values()]
+      .filter(({ pages }) => pages)
+      .sort((a, b) => a.file.featureCount - b.file.featureCount);
   }
 
-  private report(settled: boolean): void {
+  private report(): void {
     const loading = this.loading();
     const total = loading.reduce((sum, { file }) => sum + file.featureCount, 0);
     const done = loading.reduce((sum, { count }) => sum + count, 0);
     this.onChange({
-      settled,
+      current: !this.treeStale && this.staleFeatures.length === 0,
       progress: total > 0 ? Math.min(1, done / total) : null,
       fileIds: [...this.fed.keys()],
+      loadingIds: loading.map(({ file }) => file.id),
     });
   }
 }

@@ -11,14 +11,17 @@ import { useMapViewStore, type MapDestination } from './mapViewStore';
 import { attempt, showError } from './noticeStore';
 import { SceneFeed, type FeedStatus } from './sceneFeed';
 
+type FitDestination = Exclude<MapDestination, { kind: 'position' }>;
+
 /** While the map moves or a file loads, the scene follows at this interval. */
 const REFRESH_MS = 300;
 
 export const useSceneStore = create<FeedStatus & { scene: StagedScene }>(() => ({
   scene: { ...EMPTY_SCENE, featureCount: 0 },
-  settled: false,
+  current: false,
   progress: null,
   fileIds: [],
+  loadingIds: [],
 }));
 
 const stage = new SceneStage();
@@ -41,7 +44,7 @@ function refreshSoon(): void {
 
 function takeStatus(status: FeedStatus): void {
   useSceneStore.setState(status);
-  if (status.settled) refreshNow();
+  if (status.current && status.loadingIds.length === 0) refreshNow();
   else refreshSoon();
 }
 
@@ -62,15 +65,17 @@ export function judgeTap(position: LonLat): TapOutcome | null {
   return viewport && stage.tap(viewport, position);
 }
 
-/** Undefined while what the destination names has yet to load, null if it has nothing to show. */
-export function extentOfDestination(
-  destination: Exclude<MapDestination, { kind: 'position' }>,
-): Extent | null | undefined {
+/** What has loaded of the destination so far. Null if that is nothing to show. */
+export function extentOfDestination(destination: FitDestination): Extent | null {
   if (destination.kind === 'extent') return destination.extent;
-  const { settled, fileIds } = useSceneStore.getState();
-  const wanted = destination.kind === 'files' ? destination.fileIds : [destination.feature.fileId];
-  if (!settled || !wanted.every((fileId) => fileIds.includes(fileId))) return undefined;
   return destination.kind === 'files'
-    ? joinExtents(wanted.map((fileId) => stage.features.extentOfFile(fileId)))
+    ? joinExtents(destination.fileIds.map((fileId) => stage.features.extentOfFile(fileId)))
     : stage.features.extentOfFeature(destination.feature);
+}
+
+export function hasLoaded(destination: FitDestination): boolean {
+  if (destination.kind === 'extent') return true;
+  const { current, fileIds, loadingIds } = useSceneStore.getState();
+  const wanted = destination.kind === 'files' ? destination.fileIds : [destination.feature.fileId];
+  return current && wanted.every((id) => fileIds.includes(id) && !loadingIds.includes(id));
 }

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { partFromTuples, type Extent } from '../model/geometry';
 import { cameraForExtent, extentOfGeometry, joinExtents, PLACE_ZOOM } from './extent';

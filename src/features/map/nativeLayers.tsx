@@ -1,4 +1,4 @@
-import { memo, useEffect, useRef, type ReactElement } from 'react';
+import { memo, useEffect, useReducer, useRef, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import {
   Marker,
@@ -30,8 +30,10 @@ export function NativePin({
 }: PinProps): ReactElement {
   const marker = useRef<MapMarker>(null);
   // Android shows a snapshot of the face. Taking one on every frame is what makes its maps slow.
-  const redraw = () => Platform.OS === 'android' && marker.current?.redraw();
-  useEffect(() => void redraw());
+  const [, redraw] = useReducer((count: number) => count + 1, 0);
+  useEffect(() => {
+    if (Platform.OS === 'android') marker.current?.redraw();
+  });
   const { heightDp, belowDp } = overhang ?? { heightDp: 1, belowDp: 0 };
   return (
     <Marker
@@ -42,7 +44,7 @@ export function NativePin({
       centerOffset={{ x: 0, y: belowDp / 2 }}
       zIndex={layer + 1}
       tracksViewChanges={false}
-      onLayout={redraw}
+      onLayout={() => redraw()}
     >
       {renderFace(redraw)}
     </Marker>

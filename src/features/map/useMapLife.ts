@@ -12,11 +12,12 @@ function useTravel(travel: () => void): void {
   const focused = useIsFocused();
   const destination = useMapViewStore((view) => view.destination);
   const laidOut = useMapViewStore((view) => view.viewport !== null);
-  const loadedFiles = useSceneStore((scene) => (scene.settled ? scene.fileIds : null));
   const go = useEffectEvent(travel);
   useEffect(() => {
-    if (focused && laidOut) go();
-  }, [destination, focused, laidOut, loadedFiles]);
+    if (!focused || !laidOut) return;
+    go();
+    return useSceneStore.subscribe((feed, last) => feed.loadingIds !== last.loadingIds && go());
+  }, [destination, focused, laidOut]);
 }
 
 /** Never prompts. The receiver runs only while the map is in view. */
