@@ -1,8 +1,12 @@
+import assert from 'node:assert/strict';
+
 import type { BackupRemote, EntryWrite } from '@core/backupApi/backupRemote';
 import type { Revision } from '@core/backupApi/manifest';
 import { BackupRefusal, refuseRequest } from '@core/backupApi/problems';
 import { MemoryBackupServer } from '@core/backupApi/testing/memoryBackupServer';
 import { collectBytes, streamBytes } from '@core/bytes/byteSource';
+import { pathTo } from '@core/sync/planRun';
+import type { FolderTree } from '@core/sync/planRun';
 
 import { UnreachableError } from '../../backupErrors';
 import type { Dice } from './dice';
@@ -10,6 +14,11 @@ import { tagsIn, tagsInKml } from './editLedger';
 import type { EditLedger } from './editLedger';
 
 const FAULTS = { dropRequest: 2, dropAnswer: 4, delay: 3, repeat: 3, refuse: 1, garble: 1 };
+
+export function reachesTop(tree: FolderTree, id: string | null): boolean {
+  const [outermost] = pathTo(tree, id);
+  return !outermost || tree.get(outermost) === null;
+}
 
 /** The server, and the road to it, on which messages are lost, repeated and delayed. */
 export class FaultyNetwork {
@@ -52,7 +61,10 @@ export class FaultyNetwork {
       return answer.value;
     };
     return {
-      commit: (write) => send(() => this.commit(phoneName, write)),
+      commit: (write) => {
+        this.authors.set(write.manifest.rev, phoneName);
+        return send(() => this.commit(write));
+      },
       listChanges: (query) => send(() => direct.listChanges(query)),
       getRevision: (id, rev) => send(() => direct.getRevision(id, rev)),
       listHistory: (id) => send(() => direct.listHistory(id)),
@@ -75,7 +87,7 @@ export class FaultyNetwork {
     return deliver !== undefined;
   }
 
-  /** Who wrote the head. Null if they were once told that this write had failed, as a late copy of it had not. */
+  /** Null if the write was refused, and only a late copy of it got through. */
   authorOfHead(id: string): string | null {
     const head = this.server
       .revisionsOf()
@@ -83,13 +95,26 @@ export class FaultyNetwork {
     return (head && this.authors.get(head.rev)) ?? null;
   }
 
-  private async commit(phoneName: string, write: EntryWrite): Promise<Revision> {
-    if (!this.authors.has(write.manifest.rev)) this.authors.set(write.manifest.rev, phoneName);
+  private checkTree(): void {
+    const tree = new Map<string, string | null>();
+    for (const { id, parentId, deleted, aside } of this.server.revisionsOf()) {
+      if (aside) continue;
+      if (deleted) tree.delete(id);
+      else tree.set(id, parentId);
+    }
+    assert.ok(
+      [...tree.keys()].every((id) => reachesTop(tree, id)),
+      'The server has a cycle or an orphan',
+    );
+  }
+
+  private async commit(write: EntryWrite): Promise<Revision> {
     const revision = await this.direct.commit(write).catch((error: unknown) => {
       this.authors.set(write.manifest.rev, null);
       throw error;
     });
     const { id, rev, name, seq, parts, deleted, aside, parentId } = revision;
+    this.checkTree();
     if (this.tagsOfRev.has(rev)) return revision;
     const main = parts['doc.kml'] ?? parts['doc.gpx'];
     const text = main

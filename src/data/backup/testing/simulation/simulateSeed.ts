@@ -3,7 +3,6 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { hashOfBytes } from '@core/backupApi/testing/memoryBackupServer';
 import type { ServerSnapshot } from '@core/backupApi/testing/memoryBackupServer';
-import { pathTo } from '@core/sync/planRun';
 
 import { listFiles } from '../../../library/fileRows';
 import { listConflicts } from '../../conflicts';
@@ -12,7 +11,7 @@ import { readLocalTree } from '../../localRows';
 import { pictureOf } from '../libraryPicture';
 import { Dice } from './dice';
 import { EditLedger, tagsOn } from './editLedger';
-import { FaultyNetwork } from './faultyNetwork';
+import { FaultyNetwork, reachesTop } from './faultyNetwork';
 import { SimulatedPhone } from './simulatedPhone';
 import type { World } from './simulatedPhone';
 import { EDIT_WEIGHTS, makeEdit } from './userEdits';
@@ -166,7 +165,6 @@ async function checkTree({ name, library: { db } }: SimulatedPhone): Promise<voi
     'SELECT folder_id AS id FROM files UNION SELECT id FROM folders',
   );
   for (const { id } of places) {
-    const [outermost] = pathTo(tree, id);
-    assert.ok(!outermost || tree.get(outermost) === null, `${name} has a cycle or an orphan`);
+    assert.ok(reachesTop(tree, id), `${name} has a cycle or an orphan`);
   }
 }
