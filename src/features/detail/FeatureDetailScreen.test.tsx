@@ -1,3 +1,6 @@
+import '@features/library/testing/decodeWithoutBuffer';
+import 'react-native-gesture-handler/jestSetup';
+
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import type { FeatureRef } from '@core/model/feature';

@@ -1,3 +1,5 @@
+import './testing/decodeWithoutBuffer';
+
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
 import { router } from 'expo-router';
@@ -21,6 +23,8 @@ jest.mock('@data/library/appLibrary', () => ({ openAppLibrary: () => mockOpening
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
+// Ships as .mjs, which the phone preset cannot load. These files hold no pictures.
+jest.mock('image-meta', () => ({}));
 jest.mock('expo-router', () => ({ router: { push: jest.fn() } }));
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 
