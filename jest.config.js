@@ -59,6 +59,7 @@ module.exports = {
       preset: 'jest-expo',
       resolver: 'react-native-worklets/jest/resolver.js',
       roots: ['<rootDir>/src'],
+      setupFilesAfterEnv: ['<rootDir>/jest.phoneSetup.js'],
       testMatch: ['**/*.test.tsx'],
       transformIgnorePatterns: transpileOnly([...esModules, ...nativeModules]),
       moduleNameMapper,
