@@ -4,6 +4,7 @@ import type { Piece, Subject } from './piece';
 
 /** Pieces taken together. The box holds them all. */
 export interface Crowd extends WorldBox {
+  kind: 'crowd';
   /** The mean of the pieces' centres. */
   meanX: number;
   meanY: number;
@@ -18,7 +19,7 @@ export interface Crowd extends WorldBox {
 }
 
 export function isCrowd(member: Crowd | Piece): member is Crowd {
-  return (member as Crowd).members !== undefined;
+  return member.kind === 'crowd';
 }
 
 /** Takes one member or more. */
@@ -45,7 +46,7 @@ export function gatherCrowd(members: readonly (Crowd | Piece)[]): Crowd {
     if (y - halfHeight < top) top = y - halfHeight;
     if (y + halfHeight > bottom) bottom = y + halfHeight;
     if (member.subject !== subject) subject = null;
-    if (isCrowd(member)) {
+    if (member.kind === 'crowd') {
       sumX += (member.meanX + x - member.x) * member.pieceCount;
       sumY += member.meanY * member.pieceCount;
       pieceCount += member.pieceCount;
@@ -60,6 +61,7 @@ export function gatherCrowd(members: readonly (Crowd | Piece)[]): Crowd {
     }
   }
   return {
+    kind: 'crowd',
     x: (left + right) / 2,
     y: (top + bottom) / 2,
     halfWidth: (right - left) / 2,

@@ -25,8 +25,7 @@ export type SubjectSource = DrawableFeature & { dashed?: boolean };
 /** The first vertex is repeated, so a triangle has four. */
 const MIN_RING_NUMBERS = 8;
 
-function pieceOfPart(part: GeometryPart, subject: Subject): Piece | null {
-  const index = subject.pieces.length;
+function pieceOfPart(part: GeometryPart, subject: Subject, index: number): Piece | null {
   if (part.kind === 'point') {
     const { xyz } = part.run;
     const lon = xyz[0]!;
@@ -61,13 +60,16 @@ function pieceOfPart(part: GeometryPart, subject: Subject): Piece | null {
 
 export function createSubject(source: SubjectSource): Subject {
   const { fileId, id, kind, name, color, iconId, geometry } = source;
-  const pieces: Piece[] = [];
+  // An array that is grown reserves room for more, and nearly every feature has one part.
+  const pieces = new Array<Piece>(geometry.length);
+  let count = 0;
   const subject: Subject = { fileId, id, kind, name, color, iconId, pieces };
   if (source.dashed) subject.dashed = true;
   for (let at = 0; at < geometry.length; at++) {
-    const piece = pieceOfPart(geometry[at]!, subject);
-    if (piece) pieces[pieces.length] = piece;
+    const piece = pieceOfPart(geometry[at]!, subject, count);
+    if (piece) pieces[count++] = piece;
   }
+  if (count < geometry.length) pieces.length = count;
   return subject;
 }
 

@@ -14,7 +14,7 @@ export interface PieceTree {
   crowd: Crowd | null | undefined;
 }
 
-const LEAF_PIECES = 32;
+const LEAF_PIECES = 64;
 /** Cells of about 2 m at the equator. */
 const MAX_DEPTH = 24;
 const CELLS = 2 ** MAX_DEPTH;
@@ -26,13 +26,14 @@ export function createTree(): PieceTree {
 /** Walks down to the piece's leaf and adds or removes it there. */
 export function placePiece(root: PieceTree, piece: Piece, present: boolean, depth = 0): void {
   const column = (piece.x * CELLS) | 0;
-  const row = piece.y < 1 ? (piece.y * CELLS) | 0 : CELLS - 1;
+  // Doubled, so that its bit lands beside the column's.
+  const row = (piece.y < 1 ? piece.y * CELLS : CELLS - 1) << 1;
   let bit = MAX_DEPTH - depth;
   let node = root;
   for (let quarters = node.quarters; quarters; quarters = node.quarters) {
     node.crowd = undefined;
     bit--;
-    node = quarters[((column >> bit) & 1) | (((row >> bit) & 1) << 1)] ??= createTree();
+    node = quarters[((column >> bit) & 1) | ((row >> bit) & 2)] ??= createTree();
   }
   node.crowd = undefined;
   const pieces = node.pieces!;

@@ -35,6 +35,7 @@ interface IndexedFile {
   byId: Map<string, Subject>;
   /** Drawn already, but not yet in `byId`. Hashing ids is a third of the cost of loading. */
   uncatalogued: Subject[];
+  lookedInto: boolean;
 }
 
 /** Everything that can be drawn, by place and size. An edit touches only its own feature. */
@@ -45,10 +46,11 @@ export class SceneIndex {
 
   /** Gives the function that takes a file's features as they are read, each id once. */
   loadFile(fileId: string): (source: SubjectSource) => void {
-    const { byId, uncatalogued } = this.fileOf(fileId);
+    const file = this.fileOf(fileId);
+    const { uncatalogued } = file;
     return (source) => {
       // Once a feature has been asked for, an edit may have put it here ahead of its page.
-      if (byId.size > 0) return this.put(source);
+      if (file.lookedInto) return this.put(source);
       const subject = createSubject(source);
       uncatalogued[uncatalogued.length] = subject;
       this.place(subject, true);
@@ -60,6 +62,7 @@ export class SceneIndex {
     const file = this.files.get(fileId);
     if (!file) return false;
     const { byId, uncatalogued } = file;
+    file.lookedInto = true;
     for (let left = count; left > 0 && uncatalogued.length > 0; left--) {
       const subject = uncatalogued.pop()!;
       byId.set(subject.id, subject);
@@ -122,7 +125,7 @@ export class SceneIndex {
   }
 
   private fileOf(fileId: string): IndexedFile {
-    const file = this.files.get(fileId) ?? { byId: new Map(), uncatalogued: [] };
+    const file = this.files.get(fileId) ?? { byId: new Map(), uncatalogued: [], lookedInto: false };
     this.files.set(fileId, file);
     return file;
   }
