@@ -1,5 +1,11 @@
 import type { MetaField } from '../model/library';
-import { calendarDayOf, listFieldsFor, readFieldValue, valueTextOf } from './fieldValues';
+import {
+  calendarDayOf,
+  listFieldsFor,
+  localValueText,
+  readFieldValue,
+  valueTextOf,
+} from './fieldValues';
 
 const fieldOf = (type: MetaField['type']): MetaField => ({
   key: 'k',
@@ -45,4 +51,14 @@ it('takes the day from the local clock, also at its very start and end', () => {
 
 it('shows zero, and nothing for a field named like a built-in property', () => {
   expect([valueTextOf({ n: 0 }, 'n'), valueTextOf({}, 'constructor')]).toEqual(['0', '']);
+});
+
+it.each([
+  ['number', 1987.123456789, 'lt', '1987,123456789'],
+  ['number', 1987.5, 'en', '1987.5'],
+  ['text', '1.5', 'lt', '1.5'],
+  ['date', '2025-05-01', 'pl', '1 maja 2025'],
+  ['date', 'last spring', 'en', 'last spring'],
+] as const)('shows the %s %s in %s as "%s"', (type, value, language, shown) => {
+  expect(localValueText(fieldOf(type), { k: value }, language)).toBe(shown);
 });

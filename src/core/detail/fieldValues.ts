@@ -4,6 +4,8 @@ import type { MetaField } from '../model/library';
 export type ValueProblem = 'notNumber' | 'notDate' | 'notOption';
 export type ReadValue = { value: string | number } | { problem: ValueProblem };
 
+const DAY = { year: 'numeric', month: 'long', day: 'numeric' } as const;
+
 /** The file's fields, then a text field for each value that has none. */
 export function listFieldsFor(schema: readonly MetaField[], meta: MetaValues): MetaField[] {
   const defined = new Set(schema.map((field) => field.key));
@@ -45,4 +47,15 @@ export function readFieldValue(field: MetaField, typed: string): ReadValue {
 export function calendarDayOf(moment: Date): string {
   const utcMidnight = Date.UTC(moment.getFullYear(), moment.getMonth(), moment.getDate());
   return new Date(utcMidnight).toISOString().slice(0, 10);
+}
+
+/** A value for reading: a number with the language's decimal mark, a date in its words. */
+export function localValueText(field: MetaField, meta: MetaValues, language: string): string {
+  const text = valueTextOf(meta, field.key);
+  if (field.type === 'date' && isCalendarDate(text)) {
+    return new Date(text).toLocaleDateString(language, { ...DAY, timeZone: 'UTC' });
+  }
+  // Every digit stays, and none is grouped, since a number may be a year or a plot's code.
+  const decimalMark = (0.5).toLocaleString(language).charAt(1);
+  return typeof meta[field.key] === 'number' ? text.replace('.', decimalMark) : text;
 }

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { coordinateText, placeShareText } from '@core/coordinates/coordinateText';
-import { listFieldsFor, valueTextOf } from '@core/detail/fieldValues';
+import { listFieldsFor, localValueText } from '@core/detail/fieldValues';
 import { centreOfShape } from '@core/geometry/centreOfShape';
 import { measureGeometry } from '@core/geometry/measure';
 import { readVertex } from '@core/geometry/vertices';
@@ -88,15 +88,19 @@ export function FieldsSection(props: {
   schema: MetaField[];
   meta: MetaValues;
 }): ReactElement | null {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const { shown, moreButton } = useShortList(listFieldsFor(props.schema, props.meta), FIELDS_SHOWN);
   if (shown.length === 0) return null;
   return (
     <>
       <SectionHeading title={t('detail:fields.title')} />
       <RowGroup>
-        {shown.map(({ key, label }) => (
-          <Fact key={key} label={label} value={valueTextOf(props.meta, key)} />
+        {shown.map((field) => (
+          <Fact
+            key={field.key}
+            label={field.label}
+            value={localValueText(field, props.meta, i18n.language)}
+          />
         ))}
         {moreButton}
       </RowGroup>

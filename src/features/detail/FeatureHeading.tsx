@@ -9,6 +9,8 @@ import { FeatureGlyph } from '@features/library/FeatureGlyph';
 import { ActionButton } from '@ui/kit';
 import { spacing, useAppTheme } from '@ui/theme';
 
+const LONG_NAME_LENGTH = 36;
+
 /** The first six lines, or as much of them as fills about that many on a phone. */
 function openingOf(text: string): string {
   return [...text.slice(0, 600).split('\n', 6).join('\n')].slice(0, 280).join('');
@@ -35,7 +37,11 @@ export function FeatureHeading({
       <View style={styles.title}>
         <FeatureGlyph feature={feature} sizeDp={48} />
         <View style={styles.name}>
-          <Text variant="headlineSmall" role="heading" selectable>
+          <Text
+            variant={feature.name.length > LONG_NAME_LENGTH ? 'titleMedium' : 'headlineSmall'}
+            role="heading"
+            selectable
+          >
             {feature.name.trim() || t('library:unnamed')}
           </Text>
           <Text variant="bodyMedium" style={{ color: colors.onSurfaceVariant }}>

@@ -30,9 +30,10 @@ export function EntryCard({ name, checked, ...card }: Props): ReactElement {
       style={[
         styles.card,
         {
-          backgroundColor: checked ? colors.primaryContainer : colors.surface,
+          backgroundColor: colors.surface,
           borderColor: checked ? colors.primary : colors.outlineVariant,
         },
+        checked && { boxShadow: `0 0 0 1px ${colors.primary}` },
         card.faded && styles.faded,
       ]}
     >

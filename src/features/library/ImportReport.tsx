@@ -17,14 +17,15 @@ interface Props {
 
 export function ImportReport({ outcomes, onDismiss }: Props): ReactElement {
   const { t } = useTranslation();
-  const anyImported = outcomes.some((outcome) => 'file' in outcome);
+  const imported = outcomes.filter((outcome) => 'file' in outcome);
+  const refused = outcomes.filter((outcome) => 'error' in outcome);
   return (
     <DialogFrame
-      title={t(anyImported ? 'library:imported.title' : 'library:imported.failedTitle')}
+      title={t(imported.length > 0 ? 'library:imported.title' : 'library:imported.failedTitle')}
       onDismiss={onDismiss}
       actions={<ActionButton mode="contained" label={t('done')} onPress={onDismiss} />}
     >
-      {outcomes.map((outcome, index) => (
+      {[...refused, ...imported].map((outcome, index) => (
         <OutcomeRow key={index} outcome={outcome} />
       ))}
     </DialogFrame>
