@@ -2,7 +2,7 @@ import { worldX, worldY, type MapCamera } from '../scene/viewport';
 import type { OfflineTileLayer, TileAddress } from './tileLayer';
 
 /** The phone's map enlarges a stored tile from up to this many zooms below. */
-export const STORED_ZOOM_REACH = 3;
+const STORED_ZOOM_REACH = 3;
 
 /** The tile that a source with this top zoom shows at the centre of the map. */
 export function centreTile({ center, zoom }: MapCamera, maxZoom: number): TileAddress {
