@@ -93,14 +93,14 @@ export async function describeConflict(
 export function withSides<T>(
   context: BackupContext,
   states: Record<Side, EntryState | null>,
-  use: (documents: Record<Side, DocumentId | null>) => Promise<T>,
+  work: (documents: Record<Side, DocumentId | null>) => Promise<T>,
 ): Promise<T> {
   const lend = (side: Side, next: (id: DocumentId | null) => Promise<T>): Promise<T> => {
     const state = states[side];
     return state ? withStaged(context, state, ({ documentId }) => next(documentId)) : next(null);
   };
   return lend('remote', (remote) =>
-    lend('base', (base) => lend('local', (local) => use({ base, local, remote }))),
+    lend('base', (base) => lend('local', (local) => work({ base, local, remote }))),
   );
 }
 

@@ -73,11 +73,11 @@ export async function removeEntry({ library }: BackupContext, entry: Entry): Pro
   return removed;
 }
 
-/** Lends a file's content as a document, which goes afterwards unless `use` gave it to a file. */
+/** Lends a file's content as a document, which goes afterwards unless `work` gave it to a file. */
 export async function withStaged<T>(
   context: BackupContext,
   state: EntryState,
-  use: (content: StagedContent) => Promise<T>,
+  work: (content: StagedContent) => Promise<T>,
 ): Promise<T> {
   const { library, signal } = context;
   await fetchParts(context, state);
@@ -88,7 +88,7 @@ export async function withStaged<T>(
     },
   );
   try {
-    return await use(content);
+    return await work(content);
   } finally {
     const { documentId } = content;
     const owners = await library.db.all('SELECT 1 FROM files WHERE document_id = ?', [documentId]);

@@ -1,4 +1,4 @@
-import axios from 'axios';
+import { create, isCancel } from 'axios';
 import type { AxiosRequestConfig, AxiosResponse } from 'axios';
 import type { z } from 'zod';
 
@@ -15,7 +15,7 @@ export interface ServerAccess {
 
 export const CALL_TIMEOUT_MS = 60_000;
 
-const client = axios.create({
+const client = create({
   // Unlike XMLHttpRequest, fetch can refuse a redirect, in browsers and in Expo alike.
   adapter: 'fetch',
   fetchOptions: { redirect: 'manual' },
@@ -39,7 +39,7 @@ export async function callServer(
   const response = await client
     .request<ArrayBuffer>({ ...request, baseURL: access.server, headers })
     .catch((error: unknown) => {
-      throw axios.isCancel(error) ? new CancelledError() : new UnreachableError();
+      throw isCancel(error) ? new CancelledError() : new UnreachableError();
     });
   const { status, data } = response;
   if (isSuccess(status) || tolerated.includes(status)) return response;

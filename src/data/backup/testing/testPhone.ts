@@ -3,6 +3,7 @@ import { MemoryBackupServer } from '@core/backupApi/testing/memoryBackupServer';
 import type { FeatureContent } from '@core/model/feature';
 import type { BackupNotice, BackupProgress, ConflictChoice } from '@core/sync/backupViews';
 
+import type { Sql } from '../../database/sqlDatabase';
 import { addFeature, updateFeature } from '../../library/featureActions';
 import { addFile } from '../../library/fileActions';
 import { findFile, listFiles } from '../../library/fileRows';
@@ -23,15 +24,21 @@ export class TestPhone {
   readonly progress: BackupProgress[] = [];
   readonly calls: Call[] = [];
 
-  private readonly storage = { connection: openNodeConnection(':memory:'), blobs: memoryBlobs() };
+  private readonly blobs = memoryBlobs();
   private readonly detours: { call: Call; detour: Detour }[] = [];
 
-  static start(remote: BackupRemote): Promise<TestPhone> {
-    return new TestPhone().relaunch(remote);
+  private constructor(private readonly connection: Sql) {}
+
+  static start(
+    remote: BackupRemote,
+    connection: Sql = openNodeConnection(':memory:'),
+  ): Promise<TestPhone> {
+    return new TestPhone(connection).relaunch(remote);
   }
 
   async relaunch(remote: BackupRemote): Promise<this> {
-    this.library = await openTestLibrary({ ...this.storage, now: () => this.clock });
+    const { connection, blobs } = this;
+    this.library = await openTestLibrary({ connection, blobs, now: () => this.clock });
     this.engine = new BackupEngine(this.library, {
       onNotice: (notice) => this.notices.push(notice),
       onProgress: (progress) => this.progress.push(progress),
@@ -103,7 +110,10 @@ export class TestPhone {
 }
 
 export async function syncInTurn(...phones: TestPhone[]): Promise<void> {
-  for (const phone of phones) expect((await phone.sync()).failures).toEqual([]);
+  for (const phone of phones) {
+    const [failure] = (await phone.sync()).failures;
+    if (failure) throw failure.error;
+  }
 }
 
 /** A phone and a tablet that both have the file "Plot" with the waypoint "Oak". */

@@ -135,7 +135,7 @@ async function checkOutcome(
   fresh: SimulatedPhone,
 ): Promise<object> {
   const { network, ledger } = world;
-  assert.deepEqual((await fresh.engine.sync()).failures, [], 'A fresh phone cannot restore all');
+  assert.equal((await fresh.engine.sync()).failures.length, 0, 'A fresh phone cannot restore all');
   const restored = await pictureOf(fresh.library);
   const lost = ledger.listLost(await tagsOn(fresh.library));
   assert.ok(lost.length === 0, `Edits are lost: ${lost}`);
@@ -145,7 +145,7 @@ async function checkOutcome(
     const requests = network.requestCount;
     await engine.sync();
     assert.equal(network.requestCount, requests + 1, `${name} still finds work`);
-    assert.deepEqual(await listUnsettledIds(library.db), [], `${name} has unsettled entries`);
+    assert.equal((await listUnsettledIds(library.db)).length, 0, `${name} has unsettled entries`);
     assert.ok(
       (await listFiles(library.db)).every((file) => file.syncState === 'synced'),
       `${name} shows unsynced files`,
