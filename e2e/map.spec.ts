@@ -150,7 +150,7 @@ test('the base map can be switched, and its credits follow', async ({ app, tiles
   await expect(app.text('no Thunderforest key')).toBeVisible();
   await app.shoot('map-base');
   await app.page.getByRole('radio', { name: 'OpenTopoMap' }).click();
-  await expect(app.text(/SRTM · © OpenTopoMap/)).toBeInViewport({ ratio: 1 });
+  await expect(app.text(/SRTM, © OpenTopoMap/)).toBeInViewport({ ratio: 1 });
   await expect.poll(() => tiles.requests.some((url) => url.startsWith('topo.'))).toBe(true);
 });
 

@@ -10,7 +10,7 @@ const OSM_CREDIT = '© OpenStreetMap contributors';
 /** The credits are in the words that the providers' terms ask for, so they are not translated. */
 export const RASTER_MAPS: Record<RasterMapType, { maxZoom: number; credits: string[] }> = {
   osm: { maxZoom: 19, credits: [OSM_CREDIT] },
-  topo: { maxZoom: 17, credits: [OSM_CREDIT, 'SRTM', '© OpenTopoMap (CC-BY-SA)'] },
+  topo: { maxZoom: 17, credits: [OSM_CREDIT, 'SRTM, © OpenTopoMap (CC-BY-SA)'] },
   cycle: { maxZoom: 22, credits: ['© Thunderforest', OSM_CREDIT] },
 };
 
