@@ -43,12 +43,13 @@ async function storeParts(scope: AccountScope, file: StagedBlob): Promise<Conten
 /** Reads the document with the app's own reader, and keeps none of its features or pictures. */
 async function readThrough({ main, others }: GeoPackage): Promise<DocumentSummary> {
   const linked = others.filter(({ path }) => isKmlPath(path));
+  const attached = others.filter(({ path }) => !isKmlPath(path));
   const reader = readDocument(
     {
       path: main.path,
       open: main.open,
       linked: new Map(linked.map(({ path, open }) => [path, open])),
-      attachments: new Map(),
+      attachments: new Map(attached.map(({ path }) => [path, ''])),
       keepBytes: async () => '',
       describePhoto: async (blob) => ({ blob, width: 0, height: 0, takenAt: null }),
     },
