@@ -29,7 +29,7 @@ export function NoticeHost(): ReactElement | null {
 }
 
 function NoticeStage({ children }: { children: ReactElement }): ReactElement {
-  const overlays = useOverlays(({ ids }) => ids.length);
+  const topOverlay = useOverlays(({ ids }) => ids.at(-1));
   const floor = Math.min(useControlsTop(), useKeyboardTop());
   const insets = useSafeAreaInsets();
   const windowHeight = useWindowDimensions().height;
@@ -37,14 +37,14 @@ function NoticeStage({ children }: { children: ReactElement }): ReactElement {
 
   // Dialogs and sheets take the lower screen, so the notice moves to the top.
   const placement: ViewStyle =
-    overlays > 0
+    topOverlay !== undefined
       ? { paddingTop: insets.top + spacing.sm }
       : Number.isFinite(floor)
         ? { height: floor }
         : { height: '100%', paddingBottom: insets.bottom + spacing.sm };
   return (
     // The newest portal is drawn last, so the key puts the notice back above a new overlay.
-    <Portal key={overlays}>
+    <Portal key={topOverlay}>
       <View style={[styles.stage, placement]}>{children}</View>
     </Portal>
   );

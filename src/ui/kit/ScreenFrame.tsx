@@ -64,9 +64,11 @@ export function ScreenFrame({
         <View style={styles.bar}>
           {start}
           <View style={[styles.titles, !start && styles.firstInBar]}>
-            <Text variant="titleLarge" role="heading" numberOfLines={1}>
-              {title}
-            </Text>
+            {title ? (
+              <Text variant="titleLarge" role="heading" numberOfLines={1}>
+                {title}
+              </Text>
+            ) : null}
             {subtitle ? (
               <Text
                 variant="bodySmall"
