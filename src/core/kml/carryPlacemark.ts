@@ -107,8 +107,8 @@ export function createCarrier(
   /** The values return under the other document's schema. */
   function dropSchemaData(placemark: XmlElement): void {
     for (const data of childElements(placemark, 'ExtendedData')) {
-      stale.push('meta');
       for (const group of childElements(data, 'SchemaData')) {
+        stale.push('meta');
         removeChildren(group, (child) => child.name === 'SimpleData');
       }
       removeChildren(data, (child) => child.name === 'SchemaData' && !childElements(child).length);
@@ -119,7 +119,8 @@ export function createCarrier(
     const prefixes = new Set<string>();
     visitElements(placemark, (element) => {
       prefixes.add(prefixOf(element.tag));
-      for (const [name] of element.head ? listAttributes(element) : []) {
+      // Most attributes are a field's name, and need no look.
+      for (const [name] of /id|Url|:/.test(element.head) ? listAttributes(element) : []) {
         if (localNameOf(name) === 'id' || name === 'schemaUrl') setAttribute(element, name, null);
         else prefixes.add(prefixOf(name));
       }
@@ -132,16 +133,18 @@ export function createCarrier(
     }
   }
 
+  function relink(link: string): string | undefined {
+    const path = entries.find(link);
+    const place = path === undefined ? path : relocate(path);
+    return place === undefined || place === path ? undefined : linkTo(place);
+  }
+
   return (source) => {
     stale = [];
     const placemark = parseElement(source);
     replaceSelectors(placemark, flatten(placemark, 0));
     dropSchemaData(placemark);
-    changeLinks(placemark, (link) => {
-      const path = entries.find(link);
-      const place = path === undefined ? path : relocate(path);
-      return place === undefined || place === path ? undefined : linkTo(place);
-    });
+    if (attachments.size > 0) changeLinks(placemark, relink);
     standAlone(placemark);
     return { source: spellNode(placemark), stale: [...new Set(stale)] };
   };
