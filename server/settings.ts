@@ -2,7 +2,7 @@ import { isIP } from 'node:net';
 
 import { z } from 'zod';
 
-const MB = 2 ** 20;
+const MB = 1_000_000;
 
 export interface SignInNotice {
   email: string;
@@ -24,8 +24,8 @@ export interface ServerLimits {
 }
 
 export const DEFAULT_LIMITS: ServerLimits = {
-  quotaBytes: 5120 * MB,
-  uploadBytes: 1024 * MB,
+  quotaBytes: 5000 * MB,
+  uploadBytes: 1100 * MB,
   requestsPerMinute: 60_000,
   signInsPerHour: 300,
   mailsPerHour: 10,

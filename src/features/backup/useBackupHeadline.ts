@@ -19,6 +19,7 @@ export function useBackupHeadline(): Headline {
   const asking = useBackupStore((state) => state.question !== null);
   const conflictCount = useBackupStore((state) => state.conflicts.length);
   const failed = useBackupStore((state) => state.runError !== null || state.failures.length > 0);
+  const neverRan = useBackupStore((state) => state.lastBackupAt === null);
   const waitingCount = useLibrary(
     ({ files }) => files.filter(({ syncState }) => syncState !== 'synced').length,
   );
@@ -29,8 +30,9 @@ export function useBackupHeadline(): Headline {
   if (access !== 'signedIn') return calm('cloud-off-outline', t('status.off'));
   if (asking) return urgent(t('status.question'));
   if (conflictCount > 0) return urgent(t('status.conflicts', { count: conflictCount }));
-  if (running) return calm('cloud-sync-outline', t('status.running'));
-  if (failed) return urgent(t('status.failed'));
+  if (failed && !running) return urgent(t('status.failed'));
+  // The first run starts a moment after the sign-in, and until it ends nothing is known.
+  if (running || neverRan) return calm('cloud-sync-outline', t('status.running'));
   if (waitingCount === 0) return calm('cloud-check-outline', t('status.done'));
   return calm('cloud-upload-outline', t('status.waiting', { count: waitingCount }));
 }
