@@ -76,7 +76,10 @@ async function namesIn(app: Device, file: string): Promise<string[]> {
 }
 
 async function expectAccessible({ page }: Device): Promise<void> {
-  const { violations } = await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze();
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .withTags(['wcag2a', 'wcag2aa'])
+    .analyze();
   expect(violations.map(({ id, nodes }) => [id, nodes[0]?.html])).toEqual([]);
 }
 
@@ -246,7 +249,7 @@ test('an earlier version and a deleted file come back', async ({ app, backend })
   expect(await namesIn(app, 'Stand')).toEqual(REMOTE);
 
   await expect(entryOf(app, 'Stand')).toContainText('Synced');
-  await chooseOption(app, 'Stand', 'Version history');
+  await chooseOption(app, 'Stand', 'History');
   await expect(app.text(/File deleted/)).toBeVisible();
   await app.shoot('backup-history');
   await expectAccessible(app);

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
@@ -27,6 +27,7 @@ export function ConflictReview({ view, onOutdated }: Props): ReactElement {
   const { tertiary, warning } = useAppTheme().colors;
   const height = useWindowDimensions().height * MAP_SHARE;
   const [choice, setChoice] = useState<ConflictChoice | null>(null);
+  const list = useRef<ScrollView>(null);
   const [busy, run] = useBusy();
   const colors = useMemo(() => ({ local: tertiary, remote: warning }), [tertiary, warning]);
   const sketches = useMemo(() => sketchConflict(view, choice, colors), [view, choice, colors]);
@@ -39,10 +40,15 @@ export function ConflictReview({ view, onOutdated }: Props): ReactElement {
     else onOutdated();
   }
 
+  function showChoice(): void {
+    if (choice && choice === view.choices.at(-1)) list.current?.scrollToEnd();
+  }
+
   return (
     <>
       {hasShapes && <MapPreview sketches={sketches} style={[styles.map, { height }]} />}
-      <ScrollView contentContainerStyle={styles.content}>
+      {/* The footer takes room from the list, and would hide the row that was just picked. */}
+      <ScrollView ref={list} contentContainerStyle={styles.content} onLayout={showChoice}>
         {!view.hasBase && <NoteBox text={t('conflict.noBase')} style={styles.note} />}
         {SIDE_NAMES.map((side) => (
           <ConflictSideCard key={side} view={view} sideName={side} color={colors[side]} />
