@@ -1,4 +1,3 @@
-import '@features/library/testing/decodeWithoutBuffer';
 import 'react-native-gesture-handler/jestSetup';
 
 import { act, fireEvent, screen } from '@testing-library/react-native';

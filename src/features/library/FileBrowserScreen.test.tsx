@@ -1,5 +1,3 @@
-import './testing/decodeWithoutBuffer';
-
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
 import { router } from 'expo-router';
@@ -27,6 +25,9 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('image-meta', () => ({}));
 jest.mock('expo-router', () => ({ router: { push: jest.fn() } }));
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+
+// Lists and the progress dialog update on timers, which must not fire between two steps.
+jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'performance'] });
 
 const press = (label: string): void => fireEvent.press(screen.getByRole('button', { name: label }));
 
