@@ -62,13 +62,17 @@ export async function finishDrawing(): Promise<void> {
 export async function saveDraftTo(
   file: Pick<GeoFile, 'id' | 'name'>,
   plainName: string,
+  openDetails: (saved: FeatureRef) => void,
 ): Promise<void> {
   const { draft } = useDrawStore.getState();
   if (!draft) return;
   const library = await openAppLibrary();
   await showFile(library, file.id, true);
   const content = contentOfDraft(draft, nameOfDraft(draft).trim() || plainName);
-  await addFeature(library, file.id, content, clearDraftRows);
+  const saved = await addFeature(library, file.id, content, clearDraftRows);
   await closeDraft();
-  showNotice('drawing:savedTo', { values: { file: file.name } });
+  showNotice('drawing:savedTo', {
+    values: { file: file.name },
+    action: { label: 'search:openDetails', run: () => openDetails(saved) },
+  });
 }

@@ -59,7 +59,7 @@ describe('a new shape', () => {
     await showFile(mockLibrary, file.id, false);
     await saveWaypointAt({ lon: 1, lat: 2 }, 'Spring');
     nameDraft('  ');
-    await saveDraftTo(file, 'Waypoint');
+    await saveDraftTo(file, 'Waypoint', jest.fn());
     expect(await listFeatures(mockLibrary, file.id, 0, 9)).toMatchObject([{ name: 'Waypoint' }]);
     expect(await findFile(mockLibrary.db, file.id)).toMatchObject({ visible: true });
     expect(await readDraftRows(mockLibrary.db)).toBeNull();
@@ -68,7 +68,7 @@ describe('a new shape', () => {
 
   it('stays open and stored when the save fails', async () => {
     await saveWaypointAt({ lon: 1, lat: 2 });
-    await expect(saveDraftTo({ id: 'gone', name: '' }, 'A')).rejects.toMatchObject({
+    await expect(saveDraftTo({ id: 'gone', name: '' }, 'A', jest.fn())).rejects.toMatchObject({
       code: 'files:gone',
     });
     expect(shape()).toEqual([pointAt(1, 2)]);
@@ -129,7 +129,7 @@ describe('a saved shape', () => {
     await finishDrawing();
     expect(useDrawStore.getState().stage).toBe('naming');
     const other = await addFile(mockLibrary, { name: 'Other', folderId: null });
-    await saveDraftTo(other, 'Line');
+    await saveDraftTo(other, 'Line', jest.fn());
     const [listed] = await listFeatures(mockLibrary, other.id, 0, 9);
     expect(await readFeature(mockLibrary, listed!)).toMatchObject(expected);
   });

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { nameOfDraft, type ShapeDraft } from '@core/drawing/shapeDraft';
 import { kindOfGeometry } from '@core/model/geometry';
 import { TargetFileRow } from '@features/library/TargetFileRow';
+import { openFeature } from '@features/map/FeatureChooser';
 import { nameDraft, resumeEditing, saveDraftTo } from '@state/drawSaving';
 import { useTargetFile } from '@state/targetFile';
 import { describeError } from '@ui/i18n/describeError';
@@ -26,7 +27,7 @@ export function SaveShapeDialog({ draft }: { draft: ShapeDraft }): ReactElement 
     if (!file) return setTriedWithoutFile(true);
     setBusy(true);
     try {
-      await saveDraftTo(file, plainName);
+      await saveDraftTo(file, plainName, openFeature);
     } catch (error) {
       setProblem(describeError(error));
       setBusy(false);
