@@ -20,7 +20,7 @@ import { usePreferences } from './preferencesStore';
 
 export interface MapGround {
   platformMap: PlatformMapType | null;
-  /** The stored tiles and the base map, bottom first. */
+  /** The base map, then stored tiles, which would be hidden by a stretched tile left from before. */
   tileLayers: TileLayer[];
   credits: string[];
   /** Nothing can be shown at the centre of the map. */
@@ -109,7 +109,7 @@ export function useMapGround(camera: MapCamera | null, stored: readonly TileLaye
     return {
       platformMap: isRasterMap(type) ? null : type,
       tileLayers: isRasterMap(type)
-        ? [...fallback, layerOfRaster(type, recoveries)]
+        ? [layerOfRaster(type, recoveries), ...fallback]
         : [...fallback],
       credits: [...new Set([...ownCredits, ...storedCredits])],
       blank,
