@@ -1,6 +1,8 @@
 import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
+import Sqlite from 'better-sqlite3';
+
 import { createKmlEntry } from '../../src/core/backupApi/testing/entryWrites';
 import { startLoopbackMail } from '../testing/loopbackMail';
 import type { LoopbackMail } from '../testing/loopbackMail';
@@ -202,5 +204,18 @@ describe('sessions', () => {
       expect(await readDatabaseFiles(server)).not.toMatch(/Secret grove|forester@/);
     });
     expect((await server.signIn()).accountId).not.toBe(phone.accountId);
+  });
+
+  it('stay ended when erasing is cut short, and the next start finishes it', async () => {
+    const server = await start();
+    await createKmlEntry((await server.signIn()).remote, 'left over');
+    await server.whileStopped(async () => {
+      new Sqlite(join(server.dataDir, 'backup.sqlite'))
+        .exec('DELETE FROM sessions; DELETE FROM revisions; DELETE FROM blobs')
+        .exec('UPDATE accounts SET email = NULL')
+        .close();
+    });
+    await server.running.sweep();
+    expect(await readdir(join(server.dataDir, 'blobs'))).toEqual([]);
   });
 });

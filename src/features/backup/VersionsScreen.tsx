@@ -46,7 +46,7 @@ export function VersionsScreen(): ReactElement {
     ];
     return {
       key: version.rev,
-      icon: mark ? MARK_ICONS[mark] : ('history' as const),
+      icon: mark ? MARK_ICONS[mark] : ('file-outline' as const),
       label: t('versions.numbered', { number }),
       description: facts.filter(Boolean).join(' · '),
       onRestore: version.restorable ? () => setAsking({ rev: version.rev, number }) : undefined,
