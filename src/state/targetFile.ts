@@ -4,11 +4,12 @@ import { writeTargetFileId } from '@data/storedTargetFile';
 import { useLibrary } from './libraryContents';
 import { attempt } from './noticeStore';
 
-/** Where new features go. Null until the user has chosen, and once that file is gone. */
+/** Where new features go: the file last chosen, or else the only one that could take them. */
 export function useTargetFile(): GeoFile | null {
-  return useLibrary(
-    ({ files, targetFileId }) => files.find(({ id }) => id === targetFileId) ?? null,
-  );
+  return useLibrary(({ files, targetFileId }) => {
+    const editable = files.filter((file) => file.editable);
+    return editable.find(({ id }) => id === targetFileId || editable.length === 1) ?? null;
+  });
 }
 
 export function chooseTargetFile(targetFileId: string): void {

@@ -92,6 +92,12 @@ it('offers History only when signed in, and Fields only with extended features',
   expect(router.push).toHaveBeenLastCalledWith(`/file/${id}/fields`);
 });
 
+it('leads the owner of a new phone to their backup', () => {
+  renderThemed(<FileBrowserScreen />);
+  press('Restore from backup');
+  expect(router.push).toHaveBeenLastCalledWith('/backup');
+});
+
 describe('"Open with"', () => {
   function receive(name: string, content: string): string {
     const file = new File(Paths.document, name);

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
@@ -81,7 +82,16 @@ export function FolderContents({ folderId, selectedIds, onPanel, ...on }: Props)
           onPress={() => onPanel({ kind: 'newFile' })}
         />
         {files.length === 0 && (
-          <ActionButton label={t('library:empty.sample')} onPress={() => importSample(folderId)} />
+          <>
+            <ActionButton
+              label={t('library:empty.sample')}
+              onPress={() => importSample(folderId)}
+            />
+            <ActionButton
+              label={t('library:empty.restore')}
+              onPress={() => router.push('/backup')}
+            />
+          </>
         )}
       </EmptyState>
     );
