@@ -22,7 +22,7 @@ export function writeWithGdal(layer: string, features: Feature[]): Buffer {
 
 /** What GDAL finds in one layer of a file. */
 export function readWithGdal(file: { name: string; content: Buffer }, layer: string): Feature[] {
-  const source = scratchPath(`read-${file.name}`);
+  const source = scratchPath(file.name);
   writeFileSync(source, file.content);
   const json = execFileSync('ogr2ogr', ['-f', 'GeoJSON', '/vsistdout/', source, layer]);
   return (JSON.parse(json.toString()) as FeatureCollection).features;
