@@ -70,6 +70,7 @@ test('a polygon needs three points, warns when it crosses itself, and is still s
   await app.tab('Library');
   const kml = (await exportFromLibrary(app, 'Plots')).content.toString();
   expect(kml).toContain('<name>Bow &lt;tie&gt; &amp; ą</name>');
+  expect(kml).not.toMatch(/\.\d{8}/);
   const corners = [0, 1, 3, 2, 0].map((at) => SQUARE[at]!);
   expect(coordinatesIn(kml)).toEqual([
     corners.map(({ lon, lat }) => [expect.closeTo(lon, 3.7), expect.closeTo(lat, 4)]),

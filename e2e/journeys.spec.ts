@@ -242,7 +242,9 @@ test('a hiker follows a long GPX offline, records a walk, and gets it all back o
     { properties: { name: 'To the spring' } },
   ]);
   expect(fixes.filter(({ properties }) => !properties?.time)).toEqual([]);
-  const places = fixes.map(({ geometry }) => String((geometry as { coordinates: Position }).coordinates));
+  const places = fixes.map(({ geometry }) =>
+    String((geometry as { coordinates: Position }).coordinates),
+  );
   expect([...new Set(places)].map((place) => place.split(',').map(Number))).toEqual(
     walk.map(({ lon, lat }) => [expect.closeTo(lon, 6), expect.closeTo(lat, 6)]),
   );

@@ -15,6 +15,7 @@ import {
   planInsert,
   planMove,
   planRemove,
+  roundToCentimetre,
   sameAddress,
   type ShapeEdit,
 } from '@core/drawing/shapeEdits';
@@ -28,7 +29,7 @@ import { locateOrExplain } from './shareLocationStore';
 function planHandleAt(handle: ShapeHandle, point: ViewPoint): ShapeEdit | null {
   const { draft, layout, stage } = useDrawStore.getState();
   if (!draft || !layout || stage !== 'editing') return null;
-  const place = toLonLat(layout.viewport, point);
+  const place = roundToCentimetre(toLonLat(layout.viewport, point));
   if (isWaypoint(draft.geometry)) return planPlacement(draft, place);
   return (handle.role === 'vertex' ? planMove : planInsert)(draft.geometry, handle, place);
 }

@@ -12,7 +12,7 @@ import {
   recordEdit,
   type ShapeDraft,
 } from '@core/drawing/shapeDraft';
-import type { ShapeEdit, VertexAddress } from '@core/drawing/shapeEdits';
+import { roundToCentimetre, type ShapeEdit, type VertexAddress } from '@core/drawing/shapeEdits';
 import { crossesItself } from '@core/geometry/selfCrossing';
 import { AppError } from '@core/model/appError';
 import type { FeatureRef } from '@core/model/feature';
@@ -99,7 +99,7 @@ export function changeDraft(
 
 function tapMap(place: LonLat): void {
   const { draft, selected } = useDrawStore.getState();
-  const edit = draft && planTap(draft, selected, place);
+  const edit = draft && planTap(draft, selected, roundToCentimetre(place));
   if (!edit) return useDrawStore.setState({ selected: null });
   const staysSelected = selected !== null && !isWaypoint(draft.geometry);
   changeDraft((current) => recordEdit(current, edit), staysSelected ? edit : null);

@@ -22,6 +22,11 @@ export function sameAddress(a: VertexAddress, b: VertexAddress | null): boolean 
   return a.part === b?.part && a.index === b.index;
 }
 
+/** For a place that a finger chose. Digits below a centimetre would only be noise in the file. */
+export function roundToCentimetre({ lon, lat }: LonLat): LonLat {
+  return { lon: Number(wrapLongitude(lon).toFixed(7)), lat: Number(lat.toFixed(7)) };
+}
+
 export function applyEdit(geometry: Geometry, edit: ShapeEdit): Geometry {
   const added = edit.after ? [edit.after] : [];
   return geometry.map((part, at) =>
