@@ -18,32 +18,52 @@ const LEAF_PIECES = 64;
 /** Cells of about 2 m at the equator. */
 const MAX_DEPTH = 24;
 const CELLS = 2 ** MAX_DEPTH;
+const { clz32 } = Math;
 
 export function createTree(): PieceTree {
   return { pieces: [], quarters: null, crowd: undefined };
 }
 
-/** Walks down to the piece's leaf and adds or removes it there. */
-export function placePiece(root: PieceTree, piece: Piece, present: boolean, depth = 0): void {
-  const column = (piece.x * CELLS) | 0;
-  // Doubled, so that its bit lands beside the column's.
-  const row = (piece.y < 1 ? piece.y * CELLS : CELLS - 1) << 1;
-  let bit = MAX_DEPTH - depth;
-  let node = root;
-  for (let quarters = node.quarters; quarters; quarters = node.quarters) {
+export type PiecePlacer = (piece: Piece, present: boolean) => void;
+
+/**
+ * Gives the function that adds or removes a piece. It starts where the way to the last piece
+ * forks, which for one survey's features is far down the tree. Pruning makes it unusable.
+ */
+export function createPlacer(root: PieceTree): PiecePlacer {
+  const way = [root];
+  let lastDepth = 0;
+  let lastColumn = 0;
+  let lastRow = 0;
+  return function place(piece, present) {
+    const column = (piece.x * CELLS) | 0;
+    const row = piece.y < 1 ? (piece.y * CELLS) | 0 : CELLS - 1;
+    const shared = clz32((column ^ lastColumn) | (row ^ lastRow)) - (32 - MAX_DEPTH);
+    let depth = shared < lastDepth ? shared : lastDepth;
+    // Only above a node that is out of date is every crowd sure to be out of date too.
+    if (way[depth]!.crowd !== undefined) depth = 0;
+    let node = way[depth]!;
     node.crowd = undefined;
-    bit--;
-    node = quarters[((column >> bit) & 1) | ((row >> bit) & 2)] ??= createTree();
-  }
-  node.crowd = undefined;
-  const pieces = node.pieces!;
-  if (!present) {
-    node.pieces = pieces.filter((other) => other !== piece);
-  } else if (pieces.push(piece) > LEAF_PIECES && bit > 0) {
-    node.pieces = null;
-    node.quarters = [undefined, undefined, undefined, undefined];
-    for (let at = 0; at < pieces.length; at++) placePiece(node, pieces[at]!, true, MAX_DEPTH - bit);
-  }
+    for (let quarters = node.quarters; quarters; quarters = node.quarters) {
+      const bit = MAX_DEPTH - ++depth;
+      node =
+        way[depth] =
+        quarters[((column >> bit) & 1) | (((row >> bit) & 1) << 1)] ??=
+          createTree();
+      node.crowd = undefined;
+    }
+    lastDepth = depth;
+    lastColumn = column;
+    lastRow = row;
+    const pieces = node.pieces!;
+    if (!present) {
+      node.pieces = pieces.filter((other) => other !== piece);
+    } else if (pieces.push(piece) > LEAF_PIECES && depth < MAX_DEPTH) {
+      node.pieces = null;
+      node.quarters = [undefined, undefined, undefined, undefined];
+      for (let at = 0; at < pieces.length; at++) place(pieces[at]!, true);
+    }
+  };
 }
 
 /** Removes every piece that matches, and the nodes that this empties. Says if anything changed. */

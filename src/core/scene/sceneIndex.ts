@@ -4,7 +4,7 @@ import { extentOfBox } from './box';
 import { gatherCrowd } from './crowd';
 import { joinExtents } from './extent';
 import { createSubject, type Piece, type Subject, type SubjectSource } from './piece';
-import { createTree, crowdOfTree, placePiece, pruneTree, type PieceTree } from './pieceTree';
+import { createPlacer, createTree, crowdOfTree, pruneTree, type PieceTree } from './pieceTree';
 import type { Sketch } from './sceneTypes';
 
 /** The tier of points, and of shapes too small to see at any zoom. */
@@ -42,6 +42,7 @@ interface IndexedFile {
 export class SceneIndex {
   /** Largest first. */
   readonly tiers: readonly PieceTree[] = Array.from({ length: POINT_TIER + 1 }, createTree);
+  private placers = this.tiers.map(createPlacer);
   private readonly files = new Map<string, IndexedFile>();
 
   /** Gives the function that takes a file's features as they are read, each id once. */
@@ -107,6 +108,7 @@ export class SceneIndex {
     const gone = new Set(fileIds.filter((fileId) => this.files.delete(fileId)));
     if (gone.size === 0) return;
     for (const tier of this.tiers) pruneTree(tier, (piece) => gone.has(piece.subject.fileId));
+    this.placers = this.tiers.map(createPlacer);
   }
 
   /** Sums up what was added since the last time, so that no scene has to do it all at once. */
@@ -140,7 +142,7 @@ export class SceneIndex {
     for (let at = 0; at < pieces.length; at++) {
       const piece = pieces[at]!;
       const tier = piece.traces ? Math.min(tierOfPiece(piece), smallestTier) : POINT_TIER;
-      placePiece(this.tiers[tier]!, piece, present);
+      this.placers[tier]!(piece, present);
     }
   }
 }

@@ -147,6 +147,28 @@ describe('changes', () => {
     expect(countShown(stage.compose(view))).toBe(0);
   });
 
+  it('counts right after any run of edits, with scenes drawn in between', () => {
+    const random = seededRandom(9);
+    const pool = scatter(1500, 10);
+    const stage = stageOf([]);
+    const present = new Set<string>();
+    for (let step = 0; step < 6000; step++) {
+      const feature = pool[Math.floor(random() * pool.length)]!;
+      if (step === 3000) {
+        stage.features.removeFiles(['file']);
+        present.clear();
+      } else if (random() < 0.25) {
+        stage.features.remove(feature);
+        present.delete(feature.id);
+      } else {
+        stage.features.put(feature);
+        present.add(feature.id);
+      }
+      if (random() < 0.02)
+        expect(countShown(stage.compose(phoneView(25, 55, 8)))).toBe(present.size);
+    }
+  });
+
   it('lifts the selected feature out of its cluster, and leaves out the hidden one', () => {
     const stage = stageOf(['a', 'b', 'c', 'd'].map((id) => drawable(id, pointAt(25, 55))));
     const scene = stage.compose(VIEW, {
