@@ -10,8 +10,6 @@ const esModules = [
   'domutils',
   'encoding-sniffer',
   'entities',
-  'filename-reserved-regex',
-  'filenamify',
   'flatbush',
   'flatqueue',
   'htmlparser2',

@@ -1,4 +1,4 @@
-import filenamify from 'filenamify/browser';
+import sanitizeFileName from 'sanitize-filename';
 
 import { AppError } from './appError';
 import { MAX_NAME_LENGTH } from './library';
@@ -46,7 +46,10 @@ export function nameFromFileName(fileName: string): string {
 
 /** A file name without extension that Windows, macOS, Linux, iOS and Android all accept. */
 export function safeFileStem(name: string): string {
-  return filenamify(name, { replacement: '_', maxLength: Infinity }).replace(/^\.+/, '_');
+  // A leading dot hides a file, and a change of writing direction can disguise its extension.
+  return sanitizeFileName(name.replace(/^\.+|[\u202a-\u202e\u2066-\u2069]/g, '_'), {
+    replacement: '_',
+  });
 }
 
 /**
