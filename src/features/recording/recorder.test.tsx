@@ -1,5 +1,6 @@
 import type { LocationObject } from 'expo-location';
 
+import { collectBytes } from '@core/bytes/byteSource';
 import { measureGeometry } from '@core/geometry/measure';
 import { fixAt, WALK_START } from '@core/recording/testing/walk';
 import { readFeature } from '@data/library/featureQueries';
@@ -7,6 +8,7 @@ import { addFile } from '@data/library/fileActions';
 import type { Library } from '@data/library/libraryHandle';
 import { readJournal } from '@data/recording/trackJournal';
 import { openTestLibrary } from '@data/testing/testLibrary';
+import { exportFile } from '@data/transfer/exportFile';
 
 /** What outlives the app's process: the system's side, and the database. */
 const newPhone = () => ({
@@ -183,6 +185,18 @@ it('pauses and keeps the track when extended features are turned off', async () 
   await settle();
   expect(mockPhone).toMatchObject({ taskOptions: null, watcher: null });
   expect((await journal()).session).toMatchObject({ state: 'paused', pointCount: 2 });
+});
+
+it.each([
+  ['gpx', /<ele>130<\/ele>\s*<time>2026-05-09T08:00:20/],
+  ['kml', /<when>2026-05-09T08:00:20[^]*<gx:coord>25.3 54.70026\d* 130</],
+] as const)('exports a track’s times and elevations as %s', async (format, secondFix) => {
+  const app = await recordInBackground();
+  await app.pauseRecorder();
+  const file = await addFile(mockLibrary, { name: 'Walks', folderId: null });
+  await app.saveTrack(file.id, 'Morning');
+  const { bytes } = await exportFile(mockLibrary, file.id, format);
+  expect(Buffer.from(await collectBytes(bytes)).toString()).toMatch(secondFix);
 });
 
 describe('when storage fails', () => {
