@@ -10,7 +10,6 @@ const UNWRITABLE = new RegExp(
   `([\\uD800-\\uDBFF][\\uDC00-\\uDFFF])|[\\uD800-\\uDFFF${FORBIDDEN_CHARACTERS}]`,
   'g',
 );
-const ENCODED = /[&<\r]/;
 const SECTION_OR_TEXT = /<!\[CDATA\[([^]*?)\]\]>|<!--[^]*?-->|<\?[^]*?\?>|([^<]+)/g;
 
 const escapeCharacter = (character: string): string =>
@@ -31,9 +30,11 @@ export function encodeAttribute(text: string): string {
 
 /** The text that well-formed character data stands for, without the padding around it. */
 export function decodeText(raw: string): string {
-  if (!ENCODED.test(raw)) return raw.trim();
-  const text = raw.includes('\r') ? raw.replace(/\r\n?/g, '\n').trim() : raw.trim();
-  if (!text.includes('<')) return decodeXML(text);
+  // On Hermes, `includes` and `split` pass over a coordinate list many times faster than a pattern.
+  const text = (
+    raw.includes('\r') ? raw.split('\r\n').join('\n').replaceAll('\r', '\n') : raw
+  ).trim();
+  if (!text.includes('<')) return text.includes('&') ? decodeXML(text) : text;
   // Nearly always one CDATA section, which may be megabytes long.
   if (text.startsWith('<![CDATA[') && text.indexOf(']]>') === text.length - 3) {
     return text.slice(9, -3).trim();
