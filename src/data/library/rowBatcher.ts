@@ -1,8 +1,8 @@
 import type { Pace } from '@core/async/job';
 
+import type { SqlDatabase } from '../database/sqlDatabase';
 import type { DocumentId } from './documentRows';
 import { insertRows, type NewRow } from './featureRows';
-import type { Library } from './libraryHandle';
 
 export interface RowBatcher {
   add(rows: NewRow[]): Promise<void>;
@@ -16,7 +16,7 @@ const INSERT_BYTES = 400 * 1024;
 const INSERTS_PER_COMMIT = 6;
 
 /** Fills an unattached document. SQLite stores one commit while the caller prepares the next. */
-export function createRowBatcher(library: Library, documentId: DocumentId, pace: Pace): RowBatcher {
+export function createRowBatcher(db: SqlDatabase, documentId: DocumentId, pace: Pace): RowBatcher {
   let inserts: NewRow[][] = [];
   let open: NewRow[] = [];
   let openBytes = 0;
@@ -30,7 +30,7 @@ export function createRowBatcher(library: Library, documentId: DocumentId, pace:
     const due = inserts;
     inserts = [];
     await storing;
-    storing = library.db.transaction(async (tx) => {
+    storing = db.transaction(async (tx) => {
       for (const rows of due) {
         await pace();
         await insertRows(tx, documentId, rows);

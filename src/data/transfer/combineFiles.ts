@@ -51,7 +51,7 @@ function copyFeatures(
 ): Promise<StoredFile> {
   return stageDocument(library, async (documentId) => {
     checkName(place.name);
-    const batches = createRowBatcher(library, documentId, createPace(job.signal));
+    const batches = createRowBatcher(library.db, documentId, createPace(job.signal));
     const total = sources.reduce((sum, file) => sum + file.featureCount, 0);
     const advance = countProgress(total, job.onProgress);
     const [firstId, createdAt] = [library.newId(), library.now()];

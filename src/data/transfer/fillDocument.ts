@@ -36,7 +36,7 @@ export async function fillDocument(
 ): Promise<StagingResult> {
   const reader = readDocument(readerInput(library, input), pace);
   const ids: string[] = [];
-  const batches = createRowBatcher(library, documentId, pace);
+  const batches = createRowBatcher(library.db, documentId, pace);
   let step = await reader.next();
   for (; !step.done; step = await reader.next()) {
     const rows = step.value.map((feature) => Object.assign(feature, input.nextIdentity()));
