@@ -249,6 +249,7 @@ test('a hiker follows a long GPX offline, records a walk, and gets it all back o
     walk.map(({ lon, lat }) => [expect.closeTo(lon, 6), expect.closeTo(lat, 6)]),
   );
 
+  tiles.intercept = undefined;
   await phone.setOnline(true);
   await signIn(phone, backend, 'hiker@example.com');
   await expectStatus(phone);
@@ -259,7 +260,7 @@ test('a hiker follows a long GPX offline, records a walk, and gets it all back o
   await expect(entryOf(next, 'Ridge')).toContainText(/GPX.*2 features.*Synced/);
   await expect(entryOf(next, 'Walks')).toContainText(/KML.*1 feature.*Synced/);
   await next.shoot('hiker-restored');
-  await next.tab('Map');
+  await openOnMap(next, 'Ridge', 2);
   await next.shoot('hiker-restored-map');
   await next.tab('Library');
   expect((await exportFromLibrary(next, 'Ridge')).content.equals(Buffer.from(trail.content))).toBe(
