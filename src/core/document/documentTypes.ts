@@ -82,6 +82,8 @@ export interface DocumentOutput {
   frame: DocumentFrame | null;
   fields: MetaField[];
   attachments: Attachments;
+  /** Whether any placemark is new to the document, and so goes at its end. */
+  hasAdded: boolean;
   /** False for a bare KML file, which gets no links to added photos and icons. */
   inArchive: boolean;
   /** The file name extension of a stored image, such as `jpg`. */

@@ -12,7 +12,10 @@ const FEATURES = new Set(
   'Document Folder Placemark NetworkLink GroundOverlay ScreenOverlay PhotoOverlay Tour'.split(' '),
 );
 
-type RecordedFrame = Pick<KmlFrame, 'opening' | 'closing' | 'prefix' | 'namespaces' | 'schemas'>;
+type RecordedFrame = Pick<
+  KmlFrame,
+  'opening' | 'closing' | 'prefix' | 'namespaces' | 'schemas' | 'hasHomeSchema'
+>;
 
 /**
  * Keeps the text around the placemarks. It sees to it that the root holds a Document, the "home",
@@ -26,6 +29,7 @@ export class FrameRecorder {
   private depth = 0;
   private home: 'awaited' | 'own' | 'supplied' = 'awaited';
   private hasSchemaPlace = false;
+  private hasHomeSchema = false;
   /** In `text`, if the home ended there. */
   private homeEnd: number | null = null;
   private readonly namespaces = new Map<string, string>();
@@ -43,8 +47,7 @@ export class FrameRecorder {
       if (name === 'Document') this.home = 'own';
       else this.supplyHome();
     }
-    const isInHome = this.depth === (this.home === 'own' ? 1 : 0) && this.home !== 'awaited';
-    if (isInHome && FEATURES.has(name)) this.markSchemaPlace();
+    if (this.isInHome() && FEATURES.has(name)) this.markSchemaPlace();
     this.text += gap;
   }
 
@@ -53,6 +56,7 @@ export class FrameRecorder {
   }
 
   keepSchema(source: string): void {
+    this.hasHomeSchema ||= this.isInHome();
     this.text += SCHEMA_MARK + (this.schemas.push(source) - 1) + SCHEMA_MARK;
   }
 
@@ -98,7 +102,12 @@ export class FrameRecorder {
       prefix,
       namespaces: [...this.namespaces],
       schemas: this.schemas,
+      hasHomeSchema: this.hasHomeSchema,
     };
+  }
+
+  private isInHome(): boolean {
+    return this.depth === (this.home === 'own' ? 1 : 0) && this.home !== 'awaited';
   }
 
   private supplyHome(): void {

@@ -38,6 +38,8 @@ export interface KmlFrame {
   /** Ids that more than one style bears. Each placemark took the latest before it. */
   reusedStyleIds: string[];
   schemas: string[];
+  /** Whether one of them lies in the Document that added placemarks go to. */
+  hasHomeSchema: boolean;
   /** As they were read, so that the writer sees what the user changed. */
   fields: MetaField[];
 }
@@ -53,6 +55,7 @@ export function unpackFrame(frame: DocumentFrame | null, name = ''): KmlFrame {
     styles: [],
     reusedStyleIds: [],
     schemas: [],
+    hasHomeSchema: false,
     fields: [],
   };
 }

@@ -1,3 +1,4 @@
+import type { DocumentOutput } from '../document/documentTypes';
 import { spellDecimal } from '../document/vertexValues';
 import type { MetaValues } from '../model/feature';
 import type { MetaField } from '../model/library';
@@ -20,6 +21,8 @@ import { SCHEMA_MARK, type KmlFrame } from './kmlFrame';
 
 const NEW_SCHEMA_ID = 'map_fields';
 
+const keyOf = (declaration: XmlElement): string => attributeOf(declaration, 'name') ?? '';
+
 const typeOf = (field: MetaField | undefined): string =>
   field ? field.type + spellFieldNote(field) : '';
 
@@ -41,10 +44,9 @@ export class SchemaPlan {
   /** The keys that each schema declares, by its id. */
   private readonly keys = new Map<string, Set<string>>();
 
-  constructor(frame: KmlFrame, fields: MetaField[]) {
+  constructor(frame: KmlFrame, { fields, hasAdded }: DocumentOutput) {
     const oldFields = new Map(frame.fields.map((field) => [field.key, field]));
     const newFields = new Map(fields.map((field) => [field.key, field]));
-    const keyOf = (declaration: XmlElement): string => attributeOf(declaration, 'name') ?? '';
     const schemas = frame.schemas.map(parseElement);
     const declared = new Set(
       schemas.flatMap((schema) => childElements(schema, 'SimpleField')).map(keyOf),
@@ -54,9 +56,15 @@ export class SchemaPlan {
       const isAsRead = old?.label === field.label && typeOf(old) === typeOf(field);
       return !declared.has(field.key) && !isAsRead;
     });
-    const isNew = schemas.length === 0;
-    if (isNew && undeclared.length > 0) {
-      schemas.push(newElement('Schema', [], { name: NEW_SCHEMA_ID, id: NEW_SCHEMA_ID }));
+    // GDAL reads a placemark's values only if its own Document has a schema that names them.
+    const needsHomeSchema = schemas.length === 0 || (hasAdded && !frame.hasHomeSchema);
+    const homeFields = fields.filter(
+      (field) => declared.has(field.key) || undeclared.includes(field),
+    );
+    if (needsHomeSchema && homeFields.length > 0) {
+      let id = NEW_SCHEMA_ID;
+      while (schemas.some((schema) => schemaIdOf(schema) === id)) id += '_';
+      this.plan('', newElement('Schema', [], { name: id, id }), homeFields, frame.prefix);
     }
 
     schemas.forEach((schema, index) => {
@@ -67,16 +75,20 @@ export class SchemaPlan {
         return key !== '' && !field;
       });
       // GDAL gives a layer one schema, so a new field joins each.
-      for (const field of undeclared) {
-        patchDeclaration(
-          placeChild(schema, newElement('SimpleField', [], { name: field.key })),
-          field,
-        );
-      }
-      this.keys.set(schemaIdOf(schema), new Set(childElements(schema, 'SimpleField').map(keyOf)));
-      const text = spellNode(schema, frame.prefix);
-      this.texts.set(isNew ? '' : String(index), isNew ? `\n${text}` : text);
+      this.plan(String(index), schema, undeclared, frame.prefix);
     });
+  }
+
+  /** The empty mark is the place for a new schema. */
+  private plan(mark: string, schema: XmlElement, added: MetaField[], prefix: string): void {
+    for (const field of added) {
+      patchDeclaration(
+        placeChild(schema, newElement('SimpleField', [], { name: field.key })),
+        field,
+      );
+    }
+    this.keys.set(schemaIdOf(schema), new Set(childElements(schema, 'SimpleField').map(keyOf)));
+    this.texts.set(mark, (mark ? '' : '\n') + spellNode(schema, prefix));
   }
 
   /** Stored text, with the schemas in the places of their marks. */

@@ -44,6 +44,7 @@ export function writeDocument(
         name,
         frame,
         fields,
+        hasAdded: await endsWithAdded(library.db, documentId),
         inArchive,
         attachments: head.attachments,
         extensionOf: (blob) => imageExtension(library.blobs, blob),
@@ -60,6 +61,16 @@ export function writeDocument(
     for (const [path, blob] of step.value) if (!unused.has(path)) attachments.set(path, blob);
   }
   return { bytes: encodeTexts(texts()), attachments };
+}
+
+/** Added features come last, and no source text leads up to them. */
+async function endsWithAdded(sql: Sql, documentId: DocumentId): Promise<boolean> {
+  const [last] = await sql.all<{ isAdded: number }>(
+    `SELECT lead IS NULL AS isAdded FROM features LEFT JOIN feature_sources USING (key)
+     WHERE document_id = ? AND NOT deleted ORDER BY key DESC LIMIT 1`,
+    [documentId],
+  );
+  return last?.isAdded === 1;
 }
 
 /** Pictures that the user removed, and that no feature shows as a photo or an icon any more. */
