@@ -20,7 +20,7 @@ type Field = [width: 2 | 4, value: number];
 
 const VERSION = 20;
 const MAX_ENTRIES = 0xffff;
-const DEFLATE_STEP_BYTES = 32 * 1024;
+const DEFLATE_STEP_BYTES = 16 * 1024;
 
 /**
  * Streams an archive. fflate's streaming writer puts every checksum after the data, and Java's
