@@ -1,5 +1,5 @@
 import { execFileSync, spawnSync } from 'node:child_process';
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
@@ -9,7 +9,7 @@ import { addFeature } from '../library/featureActions';
 import { changeFields } from '../library/fieldActions';
 import { addFile } from '../library/fileActions';
 import { openTestLibrary, sampleContent } from '../testing/testLibrary';
-import { exportedBytes } from '../testing/transferHelpers';
+import { exportedBytes, exportedText, importContent } from '../testing/transferHelpers';
 
 const POINT = [25.2812345, 54.6898765, 112];
 const LINE = [
@@ -74,6 +74,27 @@ withGdal('GDAL reads our exports', () => {
     for (const { properties } of features)
       expect(properties).toMatchObject({ Name: NAME, plot: '007', height: 21.5 });
     expect(run('ogrinfo', '-so', '-al', name)).toMatch(/^plot: String.*\n^height: Real/m);
+  });
+
+  it('with the values of a feature that was added to a KMZ of its own making', async () => {
+    const theirs = {
+      type: 'Feature',
+      properties: { plot: '007', height: 21.5 },
+      geometry: { type: 'Point', coordinates: POINT },
+    };
+    run('ogr2ogr', '-f', 'LIBKML', 'theirs.kmz', JSON.stringify(theirs), '-nln', 'Survey');
+    const library = await openTestLibrary();
+    const { id } = await importContent(library, readFileSync(join(folder, 'theirs.kmz')));
+    const meta = { plot: '008', height: 30.5 };
+    await addFeature(library, id, sampleContent({ name: 'Added', meta }));
+    const exported = await exportedBytes(library, id, 'kmz');
+    writeFileSync(join(folder, 'back.kmz'), exported);
+    expect(read('back.kmz', 'back')).toMatchObject([{ properties: { Name: 'Added', ...meta } }]);
+    expect(read('back.kmz', 'Survey')).toEqual(read('theirs.kmz', 'Survey'));
+
+    const again = await importContent(library, exported, 'Again');
+    await addFeature(library, again.id, sampleContent({ meta }));
+    expect((await exportedText(library, again.id)).match(/<Schema /g)).toHaveLength(2);
   });
 
   it('with polygons as closed tracks in GPX, and the values as columns', () => {
