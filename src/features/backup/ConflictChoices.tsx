@@ -9,12 +9,15 @@ import { spacing } from '@ui/theme';
 
 const NAMED_CLASHES = 3;
 
+/** In the order offered: first the choices that keep every change in the library. */
 const CHOICE_ICONS: Record<ConflictChoice, IconName> = {
+  mergeBoth: 'call-merge',
+  keepBoth: 'file-multiple-outline',
   keepLocal: 'cellphone',
   keepRemote: 'cloud-outline',
-  keepBoth: 'file-multiple-outline',
-  mergeBoth: 'call-merge',
 };
+
+const CHOICES = Object.keys(CHOICE_ICONS) as ConflictChoice[];
 
 interface Props {
   view: ConflictView;
@@ -38,7 +41,7 @@ export function ConflictChoices({ view, choice, disabled, onChoose }: Props): Re
     <View role="radiogroup" aria-label={t('choice.title')}>
       <SectionHeading title={t('choice.title')} />
       <RowGroup>
-        {view.choices.map((option) => (
+        {CHOICES.filter((option) => view.choices.includes(option)).map((option) => (
           <ListRow
             key={option}
             icon={CHOICE_ICONS[option]}

@@ -1,6 +1,6 @@
 import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { ConflictChoice, ConflictView } from '@core/sync/backupViews';
 import { MapPreview } from '@features/map/MapPreview';
@@ -28,6 +28,7 @@ export function ConflictReview({ view, onOutdated }: Props): ReactElement {
   const height = useWindowDimensions().height * MAP_SHARE;
   const [choice, setChoice] = useState<ConflictChoice | null>(null);
   const list = useRef<ScrollView>(null);
+  const choicesTop = useRef(0);
   const [busy, run] = useBusy();
   const colors = useMemo(() => ({ local: tertiary, remote: warning }), [tertiary, warning]);
   const sketches = useMemo(() => sketchConflict(view, choice, colors), [view, choice, colors]);
@@ -41,7 +42,8 @@ export function ConflictReview({ view, onOutdated }: Props): ReactElement {
   }
 
   function showChoice(): void {
-    if (choice && choice === view.choices.at(-1)) list.current?.scrollToEnd();
+    if (choice === 'keepLocal' || choice === 'keepRemote') list.current?.scrollToEnd();
+    else if (choice) list.current?.scrollTo({ y: choicesTop.current });
   }
 
   return (
@@ -53,7 +55,9 @@ export function ConflictReview({ view, onOutdated }: Props): ReactElement {
         {SIDE_NAMES.map((side) => (
           <ConflictSideCard key={side} view={view} sideName={side} color={colors[side]} />
         ))}
-        <ConflictChoices view={view} choice={choice} disabled={busy} onChoose={setChoice} />
+        <View onLayout={({ nativeEvent }) => (choicesTop.current = nativeEvent.layout.y)}>
+          <ConflictChoices view={view} choice={choice} disabled={busy} onChoose={setChoice} />
+        </View>
       </ScrollView>
       {choice && (
         <KeepClear style={styles.footer}>
