@@ -188,7 +188,9 @@ for (const [choice, files] of Object.entries({
       await expectAccessible(tablet);
     }
     await tablet.button(choice).click();
-    await expect(entryOf(tablet, 'Stand')).toContainText('Synced');
+    await expect(tablet.text('Conflict resolved')).toBeVisible();
+    for (const file of Object.keys(files))
+      await expect(entryOf(tablet, file)).toContainText('Synced');
 
     await syncNow(app);
     for (const [file, names] of Object.entries(files)) {

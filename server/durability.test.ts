@@ -10,7 +10,7 @@ import { hashOfBytes } from '../src/core/backupApi/testing/memoryBackupServer';
 import { createHttpRemote } from '../src/data/backup/httpRemote';
 import { spawnServer } from './testing/serverProcess';
 import type { ServerProcess } from './testing/serverProcess';
-import { makeTempFolder } from './testing/testServer';
+import { makeTempFolder } from './testing/testClient';
 
 const KILLS = Number(process.env.SERVER_KILLS ?? 3);
 const WRITER_BLOB_BYTES = [100, 2000, 50_000, 1_500_000];

@@ -6,7 +6,8 @@ import { hashOfBytes } from '../src/core/backupApi/testing/memoryBackupServer';
 import { collectBytes } from '../src/core/bytes/byteSource';
 import { createHttpRemote } from '../src/data/backup/httpRemote';
 import contents from './fixtures/release-1/contents.json';
-import { makeTempFolder, serversPerTest } from './testing/testServer';
+import { makeTempFolder } from './testing/testClient';
+import { serversPerTest } from './testing/testServer';
 
 const start = serversPerTest();
 

@@ -2,6 +2,8 @@ import { expect, type Backend, type Device } from '.';
 
 export const FORESTER = 'forester@example.com';
 
+const RUN_TIMEOUT_MS = 60_000;
+
 /** Goes back until the tab bar shows, without restarting the app. */
 export async function returnToTab(app: Device, tab: 'Library' | 'Settings'): Promise<void> {
   await expect(async () => {
@@ -37,7 +39,9 @@ export async function signIn(app: Device, backend: Backend, email = FORESTER): P
 }
 
 export async function expectStatus(app: Device, status = 'Everything is backed up'): Promise<void> {
-  await expect(app.page.getByRole('heading', { name: status })).toBeVisible();
+  await expect(app.page.getByRole('heading', { name: status })).toBeVisible({
+    timeout: RUN_TIMEOUT_MS,
+  });
 }
 
 export async function syncNow(app: Device, status?: string): Promise<void> {

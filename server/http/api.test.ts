@@ -12,8 +12,9 @@ import {
   uploadBlob,
 } from '../../src/core/backupApi/testing/entryWrites';
 import { hashOfBytes } from '../../src/core/backupApi/testing/memoryBackupServer';
-import { makeTempFolder, serversPerTest } from '../testing/testServer';
-import type { TestAccount } from '../testing/testServer';
+import { makeTempFolder } from '../testing/testClient';
+import { serversPerTest } from '../testing/testServer';
+import type { TestAccount } from '../testing/testClient';
 
 const start = serversPerTest();
 const MB = 2 ** 20;

@@ -3,8 +3,8 @@ import { once } from 'node:events';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 
-import { signInTo } from './testServer';
-import type { TestAccount } from './testServer';
+import { signInTo } from './testClient';
+import type { TestAccount } from './testClient';
 
 export interface ServerProcess {
   url: string;

@@ -11,7 +11,7 @@ import {
 } from '../../src/core/backupApi/testing/entryWrites';
 import { SIDE_PART } from '../../src/core/document/partNames';
 import { serversPerTest } from '../testing/testServer';
-import type { TestAccount } from '../testing/testServer';
+import type { TestAccount } from '../testing/testClient';
 
 const start = serversPerTest();
 
