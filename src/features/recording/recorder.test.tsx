@@ -28,6 +28,8 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 jest.mock('@data/library/appLibrary', () => ({ openAppLibrary: async () => mockLibrary }));
+// An ES module that the exporter needs for photos only.
+jest.mock('image-meta', () => ({}));
 jest.mock('expo-task-manager', () => ({
   defineTask: (_: string, task: never) => (mockPhone.task = task),
 }));
