@@ -24,17 +24,17 @@ const builder = new XmlBuilder({ ignoreAttributes: false, processEntities: false
 
 const optional = (text: string): string | undefined => (text ? encodeText(text) : undefined);
 
-function pointOf({ xyz, times }: VertexRun, index: number): object {
+/** A point holds only numbers, and the builder would take several times longer over them. */
+function spellPoint(tag: string, { xyz, times }: VertexRun, index: number, details = ''): string {
   const lon = wrapLongitude(xyz[index * STRIDE]!);
+  const lat = xyz[index * STRIDE + 1]!;
   const elevation = xyz[index * STRIDE + 2]!;
   const time = times?.[index] ?? NaN;
-  return {
-    '@_lat': spellDecimal(xyz[index * STRIDE + 1]!),
-    // GPX's longitudes stop short of 180.
-    '@_lon': spellDecimal(lon === 180 ? -180 : lon),
-    ele: Number.isFinite(elevation) ? spellDecimal(elevation) : undefined,
-    time: Number.isFinite(time) ? spellInstant(time) : undefined,
-  };
+  // GPX's longitudes stop short of 180.
+  let text = `<${tag} lat="${spellDecimal(lat)}" lon="${spellDecimal(lon === 180 ? -180 : lon)}">`;
+  if (Number.isFinite(elevation)) text += `<ele>${spellDecimal(elevation)}</ele>`;
+  if (Number.isFinite(time)) text += `<time>${spellInstant(time)}</time>`;
+  return `${text}${details}</${tag}>\n`;
 }
 
 function textsOf({ name, description }: FeatureContent): object {
@@ -64,7 +64,7 @@ function spellWaypoints(feature: FeatureContent): string {
   };
   return feature.geometry
     .filter(({ kind }) => kind === 'point')
-    .map(({ run }) => `${builder.build({ wpt: { ...pointOf(run, 0), ...details } })}\n`)
+    .map(({ run }) => spellPoint('wpt', run, 0, builder.build(details)))
     .join('');
 }
 
@@ -88,8 +88,9 @@ function* spellTrack(feature: FeatureContent): Generator<string> {
       yield '<trkseg>\n';
       for (let start = 0; start < total; start += POINTS_PER_STEP) {
         const length = Math.min(POINTS_PER_STEP, total - start);
-        const trkpt = Array.from({ length }, (_, i) => pointOf(run, (start + i) % count));
-        yield `${builder.build({ trkpt })}\n`;
+        yield Array.from({ length }, (_, i) => spellPoint('trkpt', run, (start + i) % count)).join(
+          '',
+        );
       }
       yield '</trkseg>\n';
     }
