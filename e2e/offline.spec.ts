@@ -1,5 +1,6 @@
 import type { ServerResponse } from 'node:http';
 
+import { extentInView } from '../src/core/scene/viewport';
 import { expect, test, type Device } from './support';
 import { MapDriver } from './support/mapDriver';
 import { drawPng } from './support/pictures';
@@ -66,6 +67,7 @@ async function readEstimate(app: Device): Promise<number> {
 /** Gives the number of tiles that the picker promised. */
 async function download(app: Device, name: string): Promise<number> {
   await app.button('Download an area').click();
+  await new MapDriver(app.page).viewport();
   const count = await readEstimate(app);
   await app.button('Download').click();
   await app.field('Name').fill(name);
@@ -108,15 +110,17 @@ test('deleting an area keeps the tiles that another needs', async ({ app, tiles 
   await setUp(app, tiles);
   const count = await download(app, 'First');
   await expect(region(app, 'First')).toContainText('Ready');
-  await download(app, 'Second');
+  // The picker steps back to frame the whole view, so the second area holds the first.
+  const wider = await download(app, 'Second');
   await expect(region(app, 'Second')).toContainText('Ready');
-  expect(seen.paths).toHaveLength(count);
+  expect(wider).toBeGreaterThan(count);
+  expect(seen.paths).toHaveLength(wider);
 
-  await deleteRegion(app, 'First');
-  await app.reload();
-  await expect(region(app, 'Second')).toContainText('Ready');
-  expect(await countStored(app)).toBe(count);
   await deleteRegion(app, 'Second');
+  await app.reload();
+  await expect(region(app, 'First')).toContainText('Ready');
+  await expect.poll(() => countStored(app)).toBe(count);
+  await deleteRegion(app, 'First');
   await expect.poll(() => countStored(app)).toBe(0);
 });
 
@@ -203,4 +207,25 @@ test('the picker leaves a drawing alone, and closes when extended features go of
   await app.button('Download an area').click();
   await expect(app.text('Finish or close your drawing first.')).toBeVisible();
   await expect(app.text('Choose the area')).toHaveCount(0);
+});
+
+test('the frame first holds all that was in view', async ({ app, page, tiles }) => {
+  const map = new MapDriver(page);
+  await setUp(app, tiles);
+  await app.open();
+  const [west, south, , north] = extentInView(await map.viewport());
+  await app.tab('Settings');
+  await app.button('Offline maps').click();
+  await app.button('Download an area').click();
+  const [top, bottom] = [
+    await map.pointOf({ lon: west, lat: north }),
+    await map.pointOf({ lon: west, lat: south }),
+  ];
+  const centreOf = async (name: string) => {
+    const { x, y, width, height } = (await page.getByRole('img', { name }).boundingBox())!;
+    return { x: x + width / 2, y: y + height / 2 };
+  };
+  expect((await centreOf('Top left corner')).x).toBeLessThan(top.x);
+  expect((await centreOf('Top left corner')).y).toBeLessThan(top.y);
+  expect((await centreOf('Bottom left corner')).y).toBeGreaterThan(bottom.y);
 });

@@ -23,6 +23,6 @@ export function usePickerFrame(): PickerFrame {
     bottom: height - cardHeightDp - SCALE_AND_CREDITS_DP - MARGIN_DP,
   };
   // Starts clear of the screen's edge, where a drag would be Android's back gesture.
-  const first = { ...room, left: room.left + MARGIN_DP, top: room.top + MARGIN_DP };
+  const first = { ...room, left: room.left + spacing.lg };
   return fitFrame(dragged ?? first, room);
 }

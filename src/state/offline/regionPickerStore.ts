@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 
 import type { PickerFrame } from '@core/offline/pickerFrame';
+import { extentInView } from '@core/scene/viewport';
 
 import { useMapViewStore } from '../mapViewStore';
 import { showNotice } from '../noticeStore';
@@ -30,9 +31,11 @@ export function useIsPickingRegion(): boolean {
 
 /** Takes the map from no other tool: that would strand a half-drawn shape. */
 export function openRegionPicker(): void {
-  const { tool, takeOver } = useMapViewStore.getState();
+  const { tool, viewport, takeOver, fitExtent } = useMapViewStore.getState();
   if (tool && tool.id !== TOOL_ID) return showNotice('offline:picker.finishDrawing');
   useRegionPicker.setState({ dragged: null });
+  // The card covers part of the map, so all that was in view moves into the frame.
+  if (viewport && !tool) fitExtent(extentInView(viewport));
   takeOver({ id: TOOL_ID });
 }
 
