@@ -1,6 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
 
 import { expect, test, type Device } from './support';
+import { expectStatus, returnToTab, signIn, syncNow } from './support/backupSteps';
 import { chooseOption, entryOf, openDetail } from './support/librarySteps';
 import { MapDriver } from './support/mapDriver';
 
@@ -22,7 +23,7 @@ async function audit(app: Device, screen: string): Promise<void> {
         controls
           .filter((control) => {
             const { width, height } = control.getBoundingClientRect();
-            return Math.round(Math.min(width, height)) < least;
+            return control.isConnected && Math.round(Math.min(width, height)) < least;
           })
           .map((control) => `too small: ${control.ariaLabel ?? control.textContent}`),
       TOUCH_TARGET_DP,
@@ -89,4 +90,40 @@ test('the screens of a file, and their sheets and dialogs, are accessible', asyn
   await app.open('/');
   await new MapDriver(app.page).choose('Draw polygon');
   await audit(app, 'drawing');
+});
+
+test('the backup screens are accessible', async ({ app, backend, newDevice }) => {
+  async function renameGate(device: Device, name: string): Promise<void> {
+    await returnToTab(device, 'Library');
+    await openDetail(device, SAMPLE, 'Forest gate');
+    await device.button('Edit').click();
+    await device.field('Name').fill(name);
+    await device.button('Save').click();
+    await expect(device.button('Edit')).toBeVisible();
+  }
+
+  await app.open('/library');
+  await app.button('Try a sample file').click();
+  await expect(app.page.getByRole('status')).toBeVisible();
+  await signIn(app, backend);
+  await expectStatus(app);
+  await audit(app, 'signed-in');
+  await app.button('Recently deleted').click();
+  await audit(app, 'deleted');
+  await returnToTab(app, 'Library');
+  await chooseOption(app, SAMPLE, 'History');
+  await audit(app, 'history');
+
+  await app.setOnline(false);
+  await renameGate(app, 'North gate');
+  const other = await newDevice();
+  await other.open('/library');
+  await signIn(other, backend);
+  await renameGate(other, 'South gate');
+  await syncNow(other);
+  await app.setOnline(true);
+  await returnToTab(app, 'Library');
+  await app.button(`Resolve the conflict in ${SAMPLE}`).click();
+  await expect(app.page.getByRole('radio', { name: /^Keep both/ })).toBeVisible();
+  await audit(app, 'conflict');
 });
