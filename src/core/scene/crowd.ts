@@ -40,7 +40,8 @@ export function gatherCrowd(members: readonly (Crowd | Piece)[]): Crowd {
   for (let at = 0; at < members.length; at++) {
     const member = members[at]!;
     const { y, halfWidth, halfHeight } = member;
-    const x = headX + offsetX(member.x, headX);
+    let { x } = member;
+    if (x - headX > 0.5 || headX - x > 0.5) x = headX + offsetX(x, headX);
     if (x - halfWidth < left) left = x - halfWidth;
     if (x + halfWidth > right) right = x + halfWidth;
     if (y - halfHeight < top) top = y - halfHeight;

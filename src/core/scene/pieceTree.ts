@@ -14,7 +14,7 @@ export interface PieceTree {
   crowd: Crowd | null | undefined;
 }
 
-const LEAF_PIECES = 64;
+const LEAF_PIECES = 128;
 /** Cells of about 2 m at the equator. */
 const MAX_DEPTH = 24;
 const CELLS = 2 ** MAX_DEPTH;
@@ -22,6 +22,25 @@ const { clz32 } = Math;
 
 export function createTree(): PieceTree {
   return { pieces: [], quarters: null, crowd: undefined };
+}
+
+/** Deals a full leaf's pieces out to its quarters, and on down while one of those is full. */
+function split(node: PieceTree, pieces: Piece[], depth: number): void {
+  const cells = 2 << depth;
+  const dealt: Piece[][] = [[], [], [], []];
+  for (let at = 0; at < pieces.length; at++) {
+    const piece = pieces[at]!;
+    const { y } = piece;
+    const hand = dealt[((piece.x * cells) & 1) | (y < 1 ? ((y * cells) & 1) << 1 : 2)]!;
+    hand[hand.length] = piece;
+  }
+  node.pieces = null;
+  node.quarters = dealt.map((hand) => {
+    if (hand.length === 0) return undefined;
+    const quarter: PieceTree = { pieces: hand, quarters: null, crowd: undefined };
+    if (hand.length > LEAF_PIECES && depth + 1 < MAX_DEPTH) split(quarter, hand, depth + 1);
+    return quarter;
+  });
 }
 
 export type PiecePlacer = (piece: Piece, present: boolean) => void;
@@ -35,7 +54,7 @@ export function createPlacer(root: PieceTree): PiecePlacer {
   let lastDepth = 0;
   let lastColumn = 0;
   let lastRow = 0;
-  return function place(piece, present) {
+  return (piece, present) => {
     const column = (piece.x * CELLS) | 0;
     const row = piece.y < 1 ? (piece.y * CELLS) | 0 : CELLS - 1;
     const shared = clz32((column ^ lastColumn) | (row ^ lastRow)) - (32 - MAX_DEPTH);
@@ -59,9 +78,7 @@ export function createPlacer(root: PieceTree): PiecePlacer {
     if (!present) {
       node.pieces = pieces.filter((other) => other !== piece);
     } else if (pieces.push(piece) > LEAF_PIECES && depth < MAX_DEPTH) {
-      node.pieces = null;
-      node.quarters = [undefined, undefined, undefined, undefined];
-      for (let at = 0; at < pieces.length; at++) place(pieces[at]!, true);
+      split(node, pieces, depth);
     }
   };
 }
