@@ -52,13 +52,13 @@ function inTurn(work: (library: Library) => Promise<void>): Promise<void> {
   return limit(async () => work(await openAppLibrary()));
 }
 
-/** Fixes whose write failed, as on a full disk. They go with the next. */
-let unwritten: TrackFix[] = [];
+/** Fixes that wait for their turn, or whose write failed. One write takes them all. */
+const unwritten: TrackFix[] = [];
 
-async function writeFixes({ db }: Library, fixes: TrackFix[] = []): Promise<TrackSession | null> {
-  unwritten = unwritten.concat(fixes);
-  const { session, samples } = await journalFixes(db, unwritten);
-  unwritten = [];
+async function writeFixes({ db }: Library): Promise<TrackSession | null> {
+  const batch = [...unwritten];
+  const { session, samples } = await journalFixes(db, batch);
+  unwritten.splice(0, batch.length);
   if (samples.length > 0) {
     useTrackStore.setState(({ segments }) => ({
       session,
@@ -69,10 +69,12 @@ async function writeFixes({ db }: Library, fixes: TrackFix[] = []): Promise<Trac
 }
 
 export async function acceptFixes(fixes: TrackFix[]): Promise<void> {
+  unwritten.push(...fixes);
   await attempt(() =>
     inTurn(async (library) => {
+      if (unwritten.length === 0) return;
       // A task outlives a crash, and would keep the GPS on for nobody.
-      if ((await writeFixes(library, fixes))?.state !== 'recording') await stopFeeds();
+      if ((await writeFixes(library))?.state !== 'recording') await stopFeeds();
     }),
   );
 }
@@ -149,7 +151,7 @@ export function saveTrack(fileId: string, name: string): Promise<void> {
 export function discardTrack(): Promise<void> {
   return inTurn(async ({ db }) => {
     await db.transaction(clearJournal);
-    unwritten = [];
+    unwritten.length = 0;
     useTrackStore.setState(IDLE);
   });
 }
