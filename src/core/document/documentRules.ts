@@ -12,3 +12,10 @@ export const DOCUMENT_RULES: ScanRules = {
   isRoot: (name) => ROOTS.has(name),
   mendNamespace: (uri) => (ANY_KML_NAMESPACE.test(uri) ? KML_NAMESPACE : uri),
 };
+
+/** For a file that becomes a folder of another, where a NetworkLinkControl has no place. */
+export const LINKED_RULES: ScanRules = {
+  ...DOCUMENT_RULES,
+  containers: new Set(['kml', 'Document', 'Folder']),
+  isRoot: (name) => name !== 'gpx' && ROOTS.has(name),
+};

@@ -45,7 +45,20 @@ export interface UndrawnCounts {
   models: number;
   remoteLinks: number;
   emptyPlacemarks: number;
+  /** Coordinates that are unreadable, or no place on Earth. */
+  badPositions: number;
+  /** An archive's KML files that nothing leads to. */
+  unlinkedFiles: number;
 }
+
+export const NOTHING_UNDRAWN: Readonly<UndrawnCounts> = {
+  overlays: 0,
+  models: 0,
+  remoteLinks: 0,
+  emptyPlacemarks: 0,
+  badPositions: 0,
+  unlinkedFiles: 0,
+};
 
 export interface DocumentSummary {
   format: 'kml' | 'gpx';
@@ -53,6 +66,8 @@ export interface DocumentSummary {
   frame: DocumentFrame | null;
   fields: MetaField[];
   lateLooks: LateLook[];
+  /** Number fields whose Schema came after some of their values, which were read as text. */
+  lateNumberKeys: string[];
   undrawn: UndrawnCounts;
   /** The entries of `linked` that became part of the document. The others stay attachments. */
   inlined: string[];
@@ -86,6 +101,8 @@ export interface DocumentOutput {
   hasAdded: boolean;
   /** False for a bare KML file, which gets no links to added photos and icons. */
   inArchive: boolean;
+  /** Stands for the numbers that edited and added features hold, which a Schema must fit. */
+  listEditedNumbers(): Promise<{ key: string; value: number }[]>;
   /** The file name extension of a stored image, such as `jpg`. */
   extensionOf(blob: BlobHash): Promise<string>;
   /** As for reading. It tells which photo a `data:` image is. */

@@ -27,6 +27,10 @@ export function refuseFile(reason: Refusal): AppError {
   return new AppError(`files:${reason}`, REFUSALS[reason]);
 }
 
+export function holdsNoDocument(error: unknown): boolean {
+  return error instanceof AppError && ['files:empty', 'files:otherType'].includes(error.code);
+}
+
 /** `line` counts from 1. */
 export function malformedAt(line: number): AppError {
   return new AppError('files:malformed', `Could not read file: line ${line}`, { line });

@@ -2,6 +2,7 @@ import { wrapLongitude } from '../geometry/longitude';
 import type { HexColor } from '../model/feature';
 import { STRIDE, type FeatureKind, type VertexRun } from '../model/geometry';
 import { decodeText } from '../xml/xmlText';
+import type { UndrawnCounts } from './documentTypes';
 
 /** For features whose file gives no colour. KML's own default, white, is lost on a map. */
 export const UNSTYLED_COLORS: Record<FeatureKind, HexColor> = {
@@ -10,6 +11,8 @@ export const UNSTYLED_COLORS: Record<FeatureKind, HexColor> = {
   polygon: '#1565C066',
 };
 
+/** Programs write this, or an earlier one, for "no time". XML Schema has no year 0. */
+const NO_TIME_MS = -62_135_596_800_000;
 const ZONELESS_TIME = /T[\d:.]+$/;
 
 /** Takes source text. NaN unless it is one number; a decimal comma will do. */
@@ -22,7 +25,11 @@ export function parseDecimal(raw: string): number {
 
 /** Takes source text. A time without a zone is UTC, so that all phones read the same. */
 export function parseInstant(raw: string): number {
-  if (raw[raw.length - 1] === 'Z' && raw[10] === 'T') return Date.parse(raw);
+  const time = raw[raw.length - 1] === 'Z' && raw[10] === 'T' ? Date.parse(raw) : parseOddTime(raw);
+  return time > NO_TIME_MS ? time : NaN;
+}
+
+function parseOddTime(raw: string): number {
   const text = decodeText(raw).replace(' ', 'T');
   if (!/^\d{4}(-|$)/.test(text)) return NaN;
   return Date.parse(ZONELESS_TIME.test(text) ? `${text}Z` : text);
@@ -43,19 +50,27 @@ export function spellInstant(time: number): string {
   return new Date(time).toISOString().replace('.000Z', 'Z');
 }
 
+export type PositionTally = Pick<UndrawnCounts, 'badPositions'>;
+
 /** Gathers vertices of unknown number. */
 export class RunBuilder {
   count = 0;
   private xyz: Float64Array;
   private times: Float64Array | null = null;
 
-  constructor(private capacity: number) {
+  constructor(
+    private capacity: number,
+    private readonly tally?: PositionTally,
+  ) {
     this.xyz = new Float64Array(capacity * STRIDE);
   }
 
   /** False if this is no place on Earth, and so is left out. */
   add(lon: number, lat: number, elevation: number, time: number): boolean {
-    if (!(lat >= -90 && lat <= 90 && lon >= -720 && lon <= 720)) return false;
+    if (!(lat >= -90 && lat <= 90 && lon >= -720 && lon <= 720)) {
+      if (this.tally) this.tally.badPositions++;
+      return false;
+    }
     if (this.count === this.capacity) this.grow();
     const { xyz } = this;
     const at = this.count * STRIDE;

@@ -1,4 +1,4 @@
-import type { DocumentSummary, ReadFeature } from '../document/documentTypes';
+import { NOTHING_UNDRAWN, type DocumentSummary, type ReadFeature } from '../document/documentTypes';
 import { putMetaValue } from '../document/metaValues';
 import { parseDecimal, parseInstant, RunBuilder, UNSTYLED_COLORS } from '../document/vertexValues';
 import { iconOfGpxSymbol } from '../kml/builtinIcons';
@@ -64,7 +64,7 @@ function descriptionOf(element: XmlElement): string {
 class GpxReader {
   features: ReadFeature[] = [];
   private count = 0;
-  private emptyCount = 0;
+  private readonly undrawn = { ...NOTHING_UNDRAWN };
   /** OsmAnd gives one colour for all tracks, after them. */
   private fileColor: HexColor | undefined;
   private readonly uncoloredLines: number[] = [];
@@ -81,7 +81,7 @@ class GpxReader {
       }
       const { name } = event.layout;
       if (name === 'trkpt' || name === 'rtept')
-        addPoint((this.segment ??= new RunBuilder(64)), event);
+        addPoint((this.segment ??= new RunBuilder(64, this.undrawn)), event);
       else if (this.path) {
         this.path.element.children.push(elementOf(event));
       } else if (name === 'wpt') this.takeWaypoint(event);
@@ -96,7 +96,8 @@ class GpxReader {
       frame: null,
       fields: [...this.keys].map((key) => ({ key, label: key, type: 'text', options: [] })),
       lateLooks: color && indexes.length > 0 ? [{ indexes, color, iconId: null }] : [],
-      undrawn: { overlays: 0, models: 0, remoteLinks: 0, emptyPlacemarks: this.emptyCount },
+      lateNumberKeys: [],
+      undrawn: this.undrawn,
       inlined: [],
       placeEntry: (path) => path,
     };
@@ -122,7 +123,7 @@ class GpxReader {
   private addFeature(element: XmlElement, geometry: Geometry): void {
     const kind = geometry[0]?.kind;
     if (!kind) {
-      this.emptyCount++;
+      this.undrawn.emptyPlacemarks++;
       return;
     }
     const extensions = childNamed(element, 'extensions');

@@ -10,7 +10,8 @@ import {
 } from '../xml/xmlTree';
 
 const MAX_LINK_LENGTH = 2048;
-const HTML_LINK = /(\b(?:src|href)\s*=\s*)(?:"([^"]*)"|'([^']*)'|([^\s"'<>]+))/gi;
+const HTML_ATTRIBUTE = /(?<![\w-])([\w-]+)\s*=\s*(?:"([^"]*)"|'([^']*)'|([^\s"'<>]+))/g;
+const LINK_NAME = /^(src|href)$/i;
 const NEVER_LINKS = new Set(['name', 'coordinates', 'coord', 'when', 'styleUrl', 'sourceHref']);
 
 export function folderOf(path: string): string {
@@ -33,7 +34,7 @@ function joinPath(folder: string, link: string): string {
   return steps.join('/');
 }
 
-function unescapePercents(link: string): string {
+export function unescapePercents(link: string): string {
   return link.replace(/(?:%[\da-f]{2})+/gi, (escaped) => {
     try {
       return decodeURIComponent(escaped);
@@ -71,8 +72,7 @@ export class EntryIndex {
 
 /** The first `src` or `href` in an HTML tag. */
 export function linkInTag(tag: string): string {
-  HTML_LINK.lastIndex = 0;
-  const found = HTML_LINK.exec(tag);
+  const found = Array.from(tag.matchAll(HTML_ATTRIBUTE)).find(([, name]) => LINK_NAME.test(name!));
   return found ? decodeHTMLAttribute(found[2] ?? found[3] ?? found[4]!).trim() : '';
 }
 
@@ -86,9 +86,9 @@ export function changeLinks(
 ): boolean {
   let changed = false;
   const changeHtml = (html: string): string =>
-    html.replace(HTML_LINK, (whole, start: string) => {
-      const link = change(linkInTag(whole));
-      return link === undefined ? whole : `${start}"${link}"`;
+    html.replace(HTML_ATTRIBUTE, (whole, name: string) => {
+      const link = LINK_NAME.test(name) ? change(linkInTag(whole)) : undefined;
+      return link === undefined ? whole : `${name}="${link}"`;
     });
 
   visitElements(root, (element) => {

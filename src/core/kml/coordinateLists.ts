@@ -1,8 +1,15 @@
-import { parseDecimal, RunBuilder, spellDecimal } from '../document/vertexValues';
+import {
+  parseDecimal,
+  RunBuilder,
+  spellDecimal,
+  type PositionTally,
+} from '../document/vertexValues';
 import { STRIDE, type VertexRun } from '../model/geometry';
 import type { Steps } from '../xml/steps';
 
 const SLICE_LENGTH = 32 * 1024;
+const TUPLE = /^[^,]+,[^,]+(,[^,]+)?$/;
+const SPACED_NUMBERS = /^[^,\s]+\s+[^,\s]/;
 const TUPLE_GAP = /[^,\s](\s+)[^,\s]/g;
 
 export function firstTupleGap(text: string, from = 0): RegExpExecArray | null {
@@ -10,8 +17,9 @@ export function firstTupleGap(text: string, from = 0): RegExpExecArray | null {
   return TUPLE_GAP.exec(text);
 }
 
-/** Cuts a long list between tuples. */
+/** Cuts a long list between tuples, unless spaces stand inside them too. */
 export function sliceList(text: string): string[] {
+  if (text.length <= 2 * SLICE_LENGTH || SPACED_NUMBERS.test(text)) return [text];
   const slices: string[] = [];
   let at = 0;
   while (text.length - at > 2 * SLICE_LENGTH) {
@@ -25,30 +33,53 @@ export function sliceList(text: string): string[] {
 }
 
 /** Groups numbers that have no separator between tuples, in the way that keeps vertices closer. */
-function regroup(numbers: string[]): string[] {
-  const stepOf = (size: number): number =>
-    numbers.length % size === 0
-      ? Math.abs(+numbers[size]! - +numbers[0]!) + Math.abs(+numbers[size + 1]! - +numbers[1]!)
-      : Infinity;
-  const size = numbers.length === 3 || stepOf(3) <= stepOf(2) ? 3 : 2;
-  if (numbers.length % size !== 0) return [];
+function regroup(numbers: string[]): string[] | null {
+  const size = numbers.length === 3 || stepOf(numbers, 3) <= stepOf(numbers, 2) ? 3 : 2;
+  if (numbers.length % size !== 0) return null;
   return Array.from({ length: numbers.length / size }, (_, index) =>
     numbers.slice(index * size, (index + 1) * size).join(','),
   );
 }
 
-/** Each tuple as `lon,lat[,alt]`, in the file's own digits. */
+/** In degrees, from the first vertex to the second, if tuples have this size. */
+function stepOf(numbers: string[], size: number): number {
+  if (numbers.length % size !== 0) return Infinity;
+  return Math.abs(+numbers[size]! - +numbers[0]!) + Math.abs(+numbers[size + 1]! - +numbers[1]!);
+}
+
+/** Each tuple as `lon,lat[,alt]`, in the file's own digits. What is no tuple is listed as it is. */
 export function listTuples(text: string): string[] {
-  const words = text.split(/\s+/).join(' ');
-  if (!words.includes(',')) return regroup(words.split(' '));
+  const words = text.trim().split(/\s+/).join(' ');
+  if (!words) return [];
+  if (!words.includes(',')) return regroup(words.split(' ')) ?? words.split(' ');
+  // Whole numbers alone may come from decimal commas, and regrouping those would be a guess.
+  if (words.includes('.')) {
+    const spaced = words.replace(/,{1,2}(?= |$)/g, '').split(' ');
+    if (spaced.every((tuple) => TUPLE.test(tuple))) return spaced;
+    // As in well-known text: `lon lat, lon lat`.
+    const swapped = words.split(',').map((tuple) => tuple.trim().replaceAll(' ', ','));
+    if (swapped.every((tuple) => TUPLE.test(tuple))) return swapped;
+  }
   const tuples = words.replace(/ , ?|, /g, ',').split(' ');
-  return tuples.flatMap((tuple) => {
-    const numbers = tuple.replace(/^,|,$/g, '').split(',');
-    if (numbers.length <= 3) return tuple;
-    // Whole numbers alone come from decimal commas. Any reading of those would be a guess.
-    if (numbers.length <= 6 && !tuple.includes('.')) return [];
-    return numbers.length === 4 && tuples.length > 1 ? tuple : regroup(numbers);
+  return tuples.flatMap((padded) => {
+    const tuple = padded.replace(/^,|,$/g, '');
+    const numbers = tuple.split(',');
+    if (numbers.length <= 3 || !hasDecimalPoint(numbers)) return tuple;
+    // A fourth number is a measure, unless it belongs to a second vertex close by.
+    if (numbers.length === 4 && tuples.length > 1 && !(stepOf(numbers, 2) < 1)) return tuple;
+    return regroup(numbers) ?? tuple;
   });
+}
+
+/** An elevation's does not count: some programs write a fixed `0.0` beside decimal commas. */
+function hasDecimalPoint(numbers: string[]): boolean {
+  return numbers.some((number, at) => at % 3 < 2 && number.includes('.'));
+}
+
+/** None if there are too many to tell which is which. */
+export function splitTuple(tuple: string): string[] {
+  const numbers = tuple.split(',');
+  return numbers.length <= 3 || (numbers.length === 4 && hasDecimalPoint(numbers)) ? numbers : [];
 }
 
 export function addTuple(builder: RunBuilder, numbers: string[], time = NaN): boolean {
@@ -81,25 +112,29 @@ function numbersOf(text: string): (number | null)[] {
     // Not JSON's way of writing numbers: `+1`, `.5`, `007`, uneven spacing.
   }
   return listTuples(text).flatMap((tuple) => {
-    const [lon = '', lat = '', elevation = ''] = tuple.split(',');
+    const [lon = '', lat = '', elevation = ''] = splitTuple(tuple);
     return [parseDecimal(lon), parseDecimal(lat), parseDecimal(elevation), null];
   });
 }
 
 /** Reads the text of a `coordinates` element. Tuples that are no place on Earth are left out. */
-export function* readCoordinateList(text: string): Steps<VertexRun> {
+export function* readCoordinateList(text: string, tally?: PositionTally): Steps<VertexRun> {
   const slices = sliceList(text);
   let builder: RunBuilder | undefined;
   for (let index = 0; index < slices.length; index++) {
     if (index > 0) yield;
-    builder = addNumbers(numbersOf(slices[index]!), builder);
+    builder = addNumbers(numbersOf(slices[index]!), builder, tally);
   }
   return builder!.finish();
 }
 
-function addNumbers(numbers: (number | null)[], soFar: RunBuilder | undefined): RunBuilder {
+function addNumbers(
+  numbers: (number | null)[],
+  soFar?: RunBuilder,
+  tally?: PositionTally,
+): RunBuilder {
   const size = numbers[2] === null ? 3 : 4;
-  const builder = soFar ?? new RunBuilder(numbers.length / size);
+  const builder = soFar ?? new RunBuilder(numbers.length / size, tally);
   for (let at = 0; at < numbers.length; at += size) {
     builder.add(numbers[at]!, numbers[at + 1]!, numbers[at + 2] ?? NaN, NaN);
   }

@@ -88,7 +88,10 @@ export class FrameRecorder {
       this.endHome();
       this.text += `</${prefix}Document>`;
     }
-    for (const name of undeclared) setAttribute(root, `xmlns:${name}`, guessNamespace(name));
+    const declared = new Set(listAttributes(root).map(([name]) => name));
+    for (const name of new Set(undeclared)) {
+      if (!declared.has(`xmlns:${name}`)) root.head += ` xmlns:${name}="${guessNamespace(name)}"`;
+    }
     const own = prefix ? `xmlns:${prefix.slice(0, -1)}` : 'xmlns';
     if (!listAttributes(root).some(([name, uri]) => name === own && uri === KML_NAMESPACE)) {
       setAttribute(root, own, KML_NAMESPACE);

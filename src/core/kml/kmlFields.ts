@@ -1,6 +1,7 @@
 import { putMetaValue } from '../document/metaValues';
 import type { MetaValues } from '../model/feature';
 import type { MetaField } from '../model/library';
+import { readableText } from '../text/readableText';
 import {
   attributeOf,
   childElements,
@@ -9,7 +10,6 @@ import {
   contentOf,
   type XmlElement,
 } from '../xml/xmlTree';
-import { readableText } from '../text/readableText';
 
 /**
  * KML has no date or choice type, and its schema allows no element of ours in a SimpleField. Other
@@ -64,7 +64,8 @@ export function listMetaEntries(holder: XmlElement, entries: MetaEntry[] = []): 
     if (name === 'ExtendedData' || name === 'SchemaData') listMetaEntries(element, entries);
     if (name !== 'Data' && name !== 'SimpleData') continue;
     const key = attributeOf(element, 'name');
-    const text = contentOf(name === 'Data' ? childNamed(element, 'value') : element);
+    const value = childNamed(element, 'value');
+    const text = value || !childNamed(element, 'displayName') ? contentOf(value ?? element) : '';
     if (key) entries.push({ key, text, element, parent: holder });
   }
   return entries;
@@ -74,9 +75,14 @@ export function listMetaEntries(holder: XmlElement, entries: MetaEntry[] = []): 
 export class FieldCatalog {
   private readonly fields = new Map<string, MetaField>();
   private readonly declared = new Set<string>();
+  private readonly usedEarly = new Set<string>();
 
   list(): MetaField[] {
     return [...this.fields.values()];
+  }
+
+  listLateNumberKeys(): string[] {
+    return [...this.usedEarly].filter((key) => this.fields.get(key)!.type === 'number');
   }
 
   declare(schema: XmlElement): void {
@@ -97,6 +103,7 @@ export class FieldCatalog {
       const { key, text, element } = entries[i]!;
       const field = this.fields.get(key);
       if (!field) {
+        this.usedEarly.add(key);
         const label = readableText(childText(element, 'displayName')) || key;
         this.fields.set(key, { key, label, type: 'text', options: [] });
       }

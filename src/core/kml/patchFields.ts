@@ -21,6 +21,8 @@ import { SCHEMA_MARK, type KmlFrame } from './kmlFrame';
 
 const NEW_SCHEMA_ID = 'map_fields';
 
+const WHOLE_TYPE = /^(?:xsd?:)?(u?)(int|short|long)/i;
+
 const keyOf = (declaration: XmlElement): string => attributeOf(declaration, 'name') ?? '';
 
 const typeOf = (field: MetaField | undefined): string =>
@@ -38,16 +40,42 @@ function patchDeclaration(declaration: XmlElement, field: MetaField, old?: MetaF
     .filter(Boolean);
 }
 
+/** GDAL cuts a value down to its field's type, so a whole-number type must give way to it. */
+async function widenWholeTypes(schemas: XmlElement[], output: DocumentOutput): Promise<void> {
+  let numbers: { key: string; value: number }[] | undefined;
+  for (const declaration of schemas.flatMap((schema) => childElements(schema, 'SimpleField'))) {
+    const [, unsigned, size] = WHOLE_TYPE.exec(attributeOf(declaration, 'type') ?? '') ?? [];
+    if (!size) continue;
+    const limit = 2 ** ((size === 'short' ? 15 : size === 'long' ? 63 : 31) + (unsigned ? 1 : 0));
+    const fits = (value: number): boolean =>
+      Number.isInteger(value) && value < limit && value >= (unsigned ? 0 : -limit);
+    const declaredKey = keyOf(declaration);
+    numbers ??= await output.listEditedNumbers();
+    if (numbers.some(({ key, value }) => key === declaredKey && !fits(value))) {
+      setAttribute(declaration, 'type', 'double');
+    }
+  }
+}
+
 /** A document's Schema elements, brought up to date with the fields that the user defined. */
 export class SchemaPlan {
   private readonly texts = new Map<string, string>();
   /** The keys that each schema declares, by its id. */
   private readonly keys = new Map<string, Set<string>>();
 
-  constructor(frame: KmlFrame, { fields, hasAdded }: DocumentOutput) {
+  static async create(frame: KmlFrame, output: DocumentOutput): Promise<SchemaPlan> {
+    const schemas = frame.schemas.map(parseElement);
+    await widenWholeTypes(schemas, output);
+    return new SchemaPlan(frame, schemas, output);
+  }
+
+  private constructor(
+    frame: KmlFrame,
+    schemas: XmlElement[],
+    { fields, hasAdded }: DocumentOutput,
+  ) {
     const oldFields = new Map(frame.fields.map((field) => [field.key, field]));
     const newFields = new Map(fields.map((field) => [field.key, field]));
-    const schemas = frame.schemas.map(parseElement);
     const declared = new Set(
       schemas.flatMap((schema) => childElements(schema, 'SimpleField')).map(keyOf),
     );
@@ -111,6 +139,7 @@ export class SchemaPlan {
       const holds = typeof value === 'number' ? text !== '' && +text === value : text === value;
       if (value === undefined) removeChildren(parent, (child) => child === element);
       else if (!holds && !written.has(key)) {
+        if (element.name === 'Data' && childElements(element).length === 0) element.children = [];
         setContent(element.name === 'Data' ? ensurePath(element, 'value') : element, spell(value));
       }
       written.add(key);

@@ -18,7 +18,14 @@ import {
 } from '../xml/xmlTree';
 import { alignVertices, isSameVertex } from './alignVertices';
 import { ensurePath, placeChild } from './childOrder';
-import { addTuple, firstTupleGap, listTuples, sliceList, spellVertex } from './coordinateLists';
+import {
+  addTuple,
+  firstTupleGap,
+  listTuples,
+  sliceList,
+  spellVertex,
+  splitTuple,
+} from './coordinateLists';
 import { GX_NAMESPACE } from './kmlFrame';
 import { makeTrack, patchTrack } from './patchTrack';
 import { isGeometryGroup, readParts, VERTICES_PER_STEP, type SourcedPart } from './readGeometry';
@@ -26,21 +33,29 @@ import { isGeometryGroup, readParts, VERTICES_PER_STEP, type SourcedPart } from 
 const hasTimes = ({ kind, run }: GeometryPart): boolean =>
   kind === 'line' && !!run.times?.some(Number.isFinite);
 
-/** The tuples behind a run's vertices, and after them any that close a ring. */
-function* tuplesOf(text: string, count: number): Steps<string[]> {
+interface OldTuples {
+  /** Those behind a run's vertices, and after them any that close a ring. */
+  old: string[];
+  /** Those that are no vertex, last first, each with the number of vertices before it. */
+  strays: { tuple: string; place: number }[];
+}
+
+function* tuplesOf(text: string, count: number): Steps<OldTuples> {
   let tuples: string[] = [];
   for (const slice of sliceList(text)) {
     tuples = tuples.concat(listTuples(slice));
     yield;
   }
-  if (tuples.length === count) return tuples;
+  if (tuples.length === count) return { old: tuples, strays: [] };
   const builder = new RunBuilder(tuples.length);
-  const readable: string[] = [];
+  const { old, strays }: OldTuples = { old: [], strays: [] };
   for (let i = 0; i < tuples.length; i++) {
-    if (addTuple(builder, tuples[i]!.split(','))) readable.push(tuples[i]!);
+    const tuple = tuples[i]!;
+    if (addTuple(builder, splitTuple(tuple))) old.push(tuple);
+    else strays.push({ tuple, place: old.length });
     if ((i + 1) % VERTICES_PER_STEP === 0) yield;
   }
-  return readable;
+  return { old, strays: strays.reverse() };
 }
 
 /** Vertices that the edit left alone keep their digits, and the list keeps its spacing. */
@@ -59,15 +74,22 @@ function* patchList(
   if (same === oldCount && same === origins.length) return;
 
   const text = contentOf(list);
-  const old = yield* tuplesOf(text, oldCount);
-  const tuples = old.slice(0, same);
-  for (let vertex = same; vertex < origins.length; vertex++) {
+  const { old, strays } = yield* tuplesOf(text, oldCount);
+  const tuples = old.slice(0, Math.min(same, strays.at(-1)?.place ?? same));
+  const keepStraysUpTo = (place: number): void => {
+    while (strays.length > 0 && strays.at(-1)!.place <= place) tuples.push(strays.pop()!.tuple);
+  };
+  let first = tuples[0];
+  for (let vertex = tuples.length; vertex < origins.length; vertex++) {
+    keepStraysUpTo(origins[vertex]!);
     const tuple = old[origins[vertex]!];
     const kept = isKept(origins[vertex]!, vertex);
     tuples.push(kept ? tuple! : spellVertex(run, vertex, ',', tuple?.split(',')));
+    first ??= tuples.at(-1);
     if ((vertex + 1) % VERTICES_PER_STEP === 0) yield;
   }
-  if (kind === 'polygon') tuples.push((same > 0 && old[oldCount]) || tuples[0]!);
+  keepStraysUpTo(Infinity);
+  if (kind === 'polygon') tuples.push((same > 0 && old[oldCount]) || first!);
 
   const [raw] = list.children;
   const padded = typeof raw === 'string' && list.children.length === 1 ? raw : '';

@@ -4,7 +4,7 @@ import type { Steps } from '../xml/steps';
 import { childElements, contentOf, newElement, type XmlElement } from '../xml/xmlTree';
 import { alignVertices, isSameVertex } from './alignVertices';
 import { spellVertex } from './coordinateLists';
-import { readTrack, VERTICES_PER_STEP } from './readGeometry';
+import { readTrack, splitCoord, VERTICES_PER_STEP } from './readGeometry';
 
 /** A track needs a time for every vertex, so one that lacks it takes one between its neighbours. */
 function fillTimes(times: Float64Array | null): Float64Array | null {
@@ -82,7 +82,7 @@ export function* patchTrack(track: XmlElement, run: VertexRun): Steps<void> {
     const origin = origins[vertex] ?? -1;
     if (vertex >= 0 && name === 'coord') {
       if (origin >= 0 && isSameVertex(before, origin, run, vertex)) return undefined;
-      return spellVertex(run, vertex, ' ', contentOf(old).split(/[\s,]+/));
+      return spellVertex(run, vertex, ' ', splitCoord(contentOf(old)));
     }
     if (vertex >= 0 && name === 'when' && times) {
       const time = run.times?.[vertex] ?? NaN;

@@ -6,10 +6,14 @@ import { parseInstant } from '../document/vertexValues';
 import type { BlobHash } from '../model/feature';
 import { holdsMarkup, keepSpacing } from '../text/readableText';
 import { childElements, contentOf, visitElements, type XmlElement } from '../xml/xmlTree';
-import { EntryIndex, linkInTag } from './archiveLinks';
+import { EntryIndex, linkInTag, unescapePercents } from './archiveLinks';
 
 const IMAGE_FILE = /\.(?:jpe?g|png|gif|webp|bmp|hei[cf]|avif|tiff?)$/i;
-const PHOTO_MARKUP = /(<a\s[^<>]*>)(?:\s*(<img\s[^<>]*>)\s*|[^<]*)<\/a>|<img\s[^<>]*>/gi;
+const IMAGE_TAG = `<img\\s[^<>"']*(?:(?:"[^"<]*"|'[^'<]*')[^<>"']*)*>|<img\\s[^<>]*>`;
+const PHOTO_MARKUP = new RegExp(
+  `(<a\\s[^<>]*>)(?:\\s*(${IMAGE_TAG})\\s*|[^<]*)</a>|${IMAGE_TAG}`,
+  'gi',
+);
 const DATA_IMAGE = /^data:image\/[^,]{1,80};base64,/i;
 const BASE64_SLICE = 32 * 1024;
 
@@ -97,7 +101,7 @@ export class PictureFinder {
     for (const link of links) {
       const header = DATA_IMAGE.exec(link)?.[0];
       const blob = header
-        ? await this.keepEmbedded(link.slice(header.length))
+        ? await this.keepEmbedded(unescapePercents(link.slice(header.length)))
         : this.attachments.get(this.index.find(link) ?? '');
       if (blob) return blob;
     }

@@ -1,8 +1,8 @@
-import { parseInstant, RunBuilder } from '../document/vertexValues';
+import { parseInstant, RunBuilder, type PositionTally } from '../document/vertexValues';
 import { STRIDE, type FeatureKind, type GeometryPart, type VertexRun } from '../model/geometry';
 import type { Steps } from '../xml/steps';
 import { childElements, childNamed, childText, contentOf, type XmlElement } from '../xml/xmlTree';
-import { addTuple, readCoordinateList } from './coordinateLists';
+import { addTuple, readCoordinateList, splitTuple } from './coordinateLists';
 
 /** Vertices to handle between two pauses. */
 export const VERTICES_PER_STEP = 500;
@@ -57,8 +57,17 @@ function openRing(run: VertexRun): VertexRun {
   return isClosed ? { xyz: xyz.slice(0, last), times: null } : run;
 }
 
+/** Where spaces part the numbers, a comma inside one is a decimal comma. */
+export function splitCoord(text: string): string[] {
+  const numbers = text.split(/,?\s+/);
+  return numbers.length > 1 ? numbers : splitTuple(text);
+}
+
 /** A track's vertices, and for each the index of its `coord`: samples may lack a position. */
-export function* readTrack(track: XmlElement): Steps<{ run: VertexRun; rows: number[] }> {
+export function* readTrack(
+  track: XmlElement,
+  tally?: PositionTally,
+): Steps<{ run: VertexRun; rows: number[] }> {
   const coords: XmlElement[] = [];
   const whens: XmlElement[] = [];
   for (let i = 0; i < track.children.length; i++) {
@@ -68,18 +77,19 @@ export function* readTrack(track: XmlElement): Steps<{ run: VertexRun; rows: num
     else if (child.name === 'when') whens.push(child);
     if ((coords.length + whens.length + 1) % (10 * VERTICES_PER_STEP) === 0) yield;
   }
-  const builder = new RunBuilder(coords.length);
+  const builder = new RunBuilder(coords.length, tally);
   const rows: number[] = [];
   for (let row = 0; row < coords.length; row++) {
-    const numbers = contentOf(coords[row]).split(/[\s,]+/);
-    if (addTuple(builder, numbers, parseInstant(contentOf(whens[row])))) rows.push(row);
+    const numbers = splitCoord(contentOf(coords[row]));
+    const time = parseInstant(contentOf(whens[row]));
+    if (numbers[0] !== '' && addTuple(builder, numbers, time)) rows.push(row);
     if ((row + 1) % VERTICES_PER_STEP === 0) yield;
   }
   return { run: builder.finish(), rows };
 }
 
 /** A placemark's parts that have at least one vertex. */
-export function* readParts(placemark: XmlElement): Steps<SourcedPart[]> {
+export function* readParts(placemark: XmlElement, tally?: PositionTally): Steps<SourcedPart[]> {
   const parts: SourcedPart[] = [];
   const shapes = listShapes(placemark, []);
   for (let index = 0; index < shapes.length; index++) {
@@ -88,11 +98,11 @@ export function* readParts(placemark: XmlElement): Steps<SourcedPart[]> {
     const kind = KINDS.get(element.name)!;
     const runs: VertexRun[] = [];
     const lists: XmlElement[] = [];
-    if (element.name === 'Track') runs.push((yield* readTrack(element)).run);
+    if (element.name === 'Track') runs.push((yield* readTrack(element, tally)).run);
     const candidates = coordinateListsOf(element);
     for (let ring = 0; ring < candidates.length; ring++) {
       if (ring > 0) yield;
-      const run = yield* readCoordinateList(contentOf(candidates[ring]));
+      const run = yield* readCoordinateList(contentOf(candidates[ring]), tally);
       if (ring > 0 && run.xyz.length === 0) continue;
       runs.push(kind === 'polygon' ? openRing(run) : run);
       lists.push(candidates[ring]!);

@@ -1,5 +1,11 @@
-import { DOCUMENT_RULES } from '../document/documentRules';
-import type { DocumentInput, DocumentSummary, ReadFeature } from '../document/documentTypes';
+import { LINKED_RULES } from '../document/documentRules';
+import {
+  NOTHING_UNDRAWN,
+  type DocumentInput,
+  type DocumentSummary,
+  type ReadFeature,
+} from '../document/documentTypes';
+import { holdsNoDocument } from '../document/readErrors';
 import { elementOf, streamXmlEvents, type XmlBudget } from '../xml/readXml';
 import { XmlScanner, type WholeElement, type XmlEvent } from '../xml/xmlScanner';
 import {
@@ -30,7 +36,7 @@ export class KmlReader {
   private readonly archive: ArchiveTree;
   private readonly placemarks: PlacemarkReader;
   private readonly recorder = new FrameRecorder();
-  private readonly undrawn = { overlays: 0, models: 0, remoteLinks: 0, emptyPlacemarks: 0 };
+  private readonly undrawn = { ...NOTHING_UNDRAWN };
   private readonly undeclared = new Set<string>();
   private readonly inlined = new Set<string>();
   private depth = 0;
@@ -52,7 +58,9 @@ export class KmlReader {
     const lastGap = yield* this.readFile(batches, file, (prolog, root) =>
       recorder.openRoot(prolog, root),
     );
-    await this.readOuterStyles();
+    const used = new Set(this.inlined);
+    await this.readOuterStyles(used);
+    this.undrawn.unlinkedFiles = this.input.linked.size - used.size;
     const fields = placemarks.fields.list();
     const frame: KmlFrame = {
       ...recorder.finish(lastGap, scanner.gap, [...scanner.undeclared, ...this.undeclared]),
@@ -65,6 +73,7 @@ export class KmlReader {
       frame: JSON.stringify(frame),
       fields,
       lateLooks: await placemarks.settleLateLooks(),
+      lateNumberKeys: placemarks.fields.listLateNumberKeys(),
       undrawn: this.undrawn,
       inlined: [...this.inlined],
       placeEntry: (path) => archive.placeOf(path),
@@ -100,7 +109,7 @@ export class KmlReader {
         recorder.approach(event.gap, event.layout.name);
         const element = elementOf(event);
         const linked =
-          element.name === 'NetworkLink' ? this.linkedPathOf(element, file) : undefined;
+          element.name === 'NetworkLink' ? await this.linkedPathOf(element, file) : undefined;
         const source = this.archive.adopt(element, file) ? spellNode(element) : event.source;
         if (linked !== undefined) {
           if (features.length > 0) yield features;
@@ -112,7 +121,7 @@ export class KmlReader {
           this.keepOther(element, source);
           continue;
         }
-        const steps = readParts(element);
+        const steps = readParts(element, this.undrawn);
         let step = steps.next();
         for (; !step.done; step = steps.next()) await this.budget.pace();
         if (step.value.length === 0) {
@@ -150,6 +159,10 @@ export class KmlReader {
       this.placemarks.fields.declare(element);
       return this.recorder.keepSchema(source);
     }
+    if (name === 'NetworkLinkControl') {
+      // Only a linked file's gets here. Its link is gone, and a Folder may not hold it.
+      return this.recorder.keep(`<!--${source.replace(/-(?=-)/g, '- ')}-->`);
+    }
     this.recorder.keep(source);
     if (isStyleSelector(element)) this.shareStyle(element, source);
     else if (name.endsWith('Overlay')) this.undrawn.overlays++;
@@ -162,13 +175,33 @@ export class KmlReader {
   }
 
   private shareStyle(style: XmlElement, source: string): void {
-    const id = attributeOf(style, 'id');
+    const id = attributeOf(style, 'id')?.replace(/^#/, '');
     if (id) this.placemarks.styles.add(id, source, style);
   }
 
-  private linkedPathOf(networkLink: XmlElement, file: SourceFile): string | undefined {
+  private async linkedPathOf(
+    networkLink: XmlElement,
+    file: SourceFile,
+  ): Promise<string | undefined> {
     const link = childNamed(networkLink, 'Link') ?? childNamed(networkLink, 'Url');
-    return this.archive.findKml(childText(link, 'href'), file);
+    const path = this.archive.findKml(childText(link, 'href'), file);
+    return path !== undefined && (await this.isUsable(path)) ? path : undefined;
+  }
+
+  /** An entry that is empty or of another type is no reason to refuse the archive. */
+  private async isUsable(path: string): Promise<boolean> {
+    const open = this.input.linked.get(path);
+    if (!open || this.inlined.has(path)) return true;
+    const events = streamXmlEvents(open, new XmlScanner(LINKED_RULES), { ...this.budget });
+    try {
+      await events.next();
+      return true;
+    } catch (error) {
+      if (holdsNoDocument(error)) return false;
+      throw error;
+    } finally {
+      await events.return(undefined);
+    }
   }
 
   /** Turns the link into a folder that holds the file. A file linked to again is not repeated. */
@@ -181,7 +214,7 @@ export class KmlReader {
 
     this.inlined.add(path);
     const file = { path, idPrefix: `link${this.inlined.size}-` };
-    const scanner = new XmlScanner(DOCUMENT_RULES, ++this.depth);
+    const scanner = new XmlScanner(LINKED_RULES, ++this.depth);
     const batches = streamXmlEvents(open, scanner, this.budget);
     const lastGap = yield* this.readFile(batches, file, (_, root) => {
       if (prefixOf(folder.tag)) setAttribute(folder, 'xmlns', KML_NAMESPACE);
@@ -197,13 +230,14 @@ export class KmlReader {
   }
 
   /** Styles in the archive's other KML files. Those files stay, since the addresses name them. */
-  private async readOuterStyles(): Promise<void> {
+  private async readOuterStyles(used: Set<string>): Promise<void> {
     const addresses = this.placemarks.outerStyleUrls().map((url) => url.split('#')[0]!);
     for (const address of new Set(addresses)) {
       const path = this.archive.findPlacedKml(address);
-      if (path === undefined) continue;
+      if (path === undefined || !(await this.isUsable(path))) continue;
+      used.add(path);
       this.inlined.delete(path);
-      const scanner = new XmlScanner(DOCUMENT_RULES);
+      const scanner = new XmlScanner(LINKED_RULES);
       for await (const events of streamXmlEvents(
         this.input.linked.get(path)!,
         scanner,

@@ -3,6 +3,7 @@ import type { HexColor } from '../model/feature';
 import type { FeatureKind } from '../model/geometry';
 import { parseElement } from '../xml/readXml';
 import { childElements, childNamed, childText, type XmlElement } from '../xml/xmlTree';
+import { unescapePercents } from './archiveLinks';
 import { colorOfEarthPin } from './builtinIcons';
 
 export const MAX_STYLE_CHAIN = 8;
@@ -102,7 +103,7 @@ export class StyleSheet {
   idOf(url: string): string | undefined {
     const id = url[0] === '#' ? url.slice(1) : url;
     if (this.sources.has(id)) return id;
-    const fragment = url.includes('://') ? url : id.slice(id.indexOf('#') + 1).replace(/%20/g, ' ');
+    const fragment = url.includes('://') ? url : unescapePercents(id.slice(id.indexOf('#') + 1));
     return this.sources.has(fragment) ? fragment : undefined;
   }
 

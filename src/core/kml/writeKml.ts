@@ -29,7 +29,7 @@ export async function* writeKml(
   pace: Pace,
 ): AsyncGenerator<string, Attachments> {
   const frame = unpackFrame(output.frame, output.name);
-  const schemas = new SchemaPlan(frame, output);
+  const schemas = await SchemaPlan.create(frame, output);
   const archive = new ArchiveContents(output);
   const patcher = new PlacemarkPatcher(output, frame, schemas, archive, pace);
   let closing = frame.closing[0];

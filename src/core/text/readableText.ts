@@ -1,7 +1,9 @@
 import { escapeText } from 'entities/escape';
 import { Parser } from 'htmlparser2';
 
-const MARKUP = /<\/?[a-z][a-z\d:]*(?:\s[^<>]*)?\/?>|<!--|&#?\w+;/i;
+/** A lone `<Null>` or `<unknown>` is text. Only these tags count without an end tag. */
+const MARKUP =
+  /<\/[a-z][a-z\d:]*\s*>|<(?:[abipu]|br|div|font|h[1-6r]|img|li|meta|span|table|t[dr])(?:\s[^<>]*)?\/?>|<!--|&#?\w+;/i;
 const HIDDEN_TAGS = new Set(['head', 'script', 'style', 'title']);
 const BLOCK_TAGS = new Set(
   'blockquote caption center dd div dl dt h1 h2 h3 h4 h5 h6 hr li ol p pre table tr ul'.split(' '),
@@ -27,10 +29,11 @@ export function descriptionFromText(text: string): string {
 /** A row of two cells is nearly always a label and its value. */
 function joinCells(line: string): string {
   if (!line.includes(CELL_BREAK)) return line;
-  const cells = line
-    .split(CELL_BREAK)
-    .map((cell) => cell.trim())
-    .filter(Boolean);
+  const cells = line.split(CELL_BREAK).map((cell) => cell.trim());
+  if (cells[0] === '') cells.shift();
+  const filled = cells.filter(Boolean);
+  if (filled.length < 2) return filled.join('');
+  // Empty cells stay, so that each value keeps its column.
   return cells.length === 2 ? `${cells[0]!.replace(/:$/, '')}: ${cells[1]}` : cells.join(' | ');
 }
 

@@ -3,7 +3,8 @@ import { getEncoding } from 'encoding-sniffer/sniffer';
 
 import type { ByteStream } from '../bytes/byteSource';
 
-const DECLARATION_BYTES = 100;
+const DECLARATION_BYTES = 200;
+const SPACE_BYTES = [0x09, 0x0a, 0x0d, 0x20];
 const PIECE_BYTES = 32 * 1024;
 
 /** An XML file's text, in pieces that are quick to handle. */
@@ -12,8 +13,9 @@ export async function* decodeXmlText(stream: ByteStream): AsyncGenerator<string>
   const start: number[] = [];
   const decodeStart = (): string => {
     const bytes = Uint8Array.from(start);
+    const declaration = bytes.subarray(start.findIndex((byte) => !SPACE_BYTES.includes(byte)));
     decoder = new TextDecoder(
-      getEncoding(bytes, { defaultEncoding: 'utf-8', maxBytes: DECLARATION_BYTES }),
+      getEncoding(declaration, { defaultEncoding: 'utf-8', maxBytes: DECLARATION_BYTES }),
     );
     return decoder.decode(bytes, { stream: true });
   };

@@ -39,7 +39,7 @@ const START_TAG = new RegExp(
   'y',
 );
 const END_TAG = new RegExp(`</(${NAME})${SPACE}*>`, 'y');
-const ATTRIBUTE = /(\s+([^\s=]+)\s*=\s*)("[^"]*"|'[^']*')/g;
+const ATTRIBUTE = /(\s+([^\s=]+)\s*=\s*)("[^"]*"|'[^']*')/y;
 const SECTION_START = new RegExp(`<!\\[CDATA\\[|<!--|<\\?(${WORD})(?=${SPACE}|\\?>)`, 'y');
 const DOCTYPE = /<!DOCTYPE[^[>]*(?:\[[^]*?\]\s*)?>/iy;
 

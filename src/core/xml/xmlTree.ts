@@ -92,6 +92,8 @@ export function attributeOf(element: XmlElement, name: string): string | undefin
 }
 
 export function listAttributes(element: XmlElement): [name: string, value: string][] {
+  // `matchAll` starts where the pattern last stopped.
+  ATTRIBUTE.lastIndex = 0;
   return Array.from(element.head.matchAll(ATTRIBUTE), (found) => [
     found[1]!,
     decodeAttribute(found[2] ?? found[3]!),

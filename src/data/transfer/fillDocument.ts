@@ -94,6 +94,17 @@ async function storeSummary(
     documentId,
     new Map(kept.map(([p, blob]) => [summary.placeEntry(p), blob])),
   );
+  if (summary.lateNumberKeys.length > 0) {
+    await tx.run(
+      `UPDATE features SET meta = json_patch(meta, (
+         SELECT json_group_object(entry.key, json(entry.value)) FROM json_each(meta) AS entry
+         WHERE entry.key IN (SELECT value FROM json_each(?)) AND entry.type = 'text'
+           AND length(entry.value) <= 15 AND entry.value NOT GLOB '*[^0-9.-]*'
+           AND json_valid(entry.value)))
+       WHERE document_id = ?`,
+      [JSON.stringify(summary.lateNumberKeys), documentId],
+    );
+  }
   for (const { color, iconId, indexes } of summary.lateLooks) {
     await tx.run(
       `UPDATE features SET color = ?, icon_id = ?

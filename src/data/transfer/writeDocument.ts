@@ -47,6 +47,7 @@ export function writeDocument(
         hasAdded: await endsWithAdded(library.db, documentId),
         inArchive,
         attachments: head.attachments,
+        listEditedNumbers: () => listEditedNumbers(library.db, documentId),
         extensionOf: (blob) => imageExtension(library.blobs, blob),
         keepBytes: (bytes) => library.blobs.put(streamBytes(bytes)),
       },
@@ -71,6 +72,22 @@ async function endsWithAdded(sql: Sql, documentId: DocumentId): Promise<boolean>
     [documentId],
   );
   return last?.isAdded === 1;
+}
+
+function listEditedNumbers(
+  sql: Sql,
+  documentId: DocumentId,
+): Promise<{ key: string; value: number }[]> {
+  // The extremes of each field's whole numbers and of its fractions stand for all of them.
+  return sql.all(
+    `SELECT field AS key, bound.value FROM (
+       SELECT entry.key AS field, min(entry.value) AS least, max(entry.value) AS most
+       FROM features, json_each(meta) AS entry
+       WHERE document_id = ? AND NOT deleted AND entry.type IN ('integer', 'real')
+         AND (edited != '[]' OR (SELECT source FROM feature_sources WHERE key = features.key) IS NULL)
+       GROUP BY entry.key, entry.type), json_each(json_array(least, most)) AS bound`,
+    [documentId],
+  );
 }
 
 /** Pictures that the user removed, and that no feature shows as a photo or an icon any more. */

@@ -3,12 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 
+import { NOTHING_UNDRAWN, type UndrawnCounts } from '@core/document/documentTypes';
 import type { ImportOutcome } from '@state/importActions';
 import { describeError } from '@ui/i18n/describeError';
 import { ActionButton, DialogFrame } from '@ui/kit';
 import { spacing, useAppTheme } from '@ui/theme';
 
-const UNDRAWN_KINDS = ['overlays', 'models', 'remoteLinks', 'emptyPlacemarks'] as const;
+const UNDRAWN_KINDS = Object.keys(NOTHING_UNDRAWN) as (keyof UndrawnCounts)[];
 
 interface Props {
   outcomes: readonly ImportOutcome[];
