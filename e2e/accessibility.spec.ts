@@ -127,3 +127,10 @@ test('the backup screens are accessible', async ({ app, backend, newDevice }) =>
   await expect(app.page.getByRole('radio', { name: /^Keep both/ })).toBeVisible();
   await audit(app, 'conflict');
 });
+
+test('the Escape key closes a dialog', async ({ app, page }) => {
+  await app.open('/library');
+  await app.button('New folder').click();
+  await app.field('Name').press('Escape');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});

@@ -3,7 +3,13 @@ import type { ByteStream } from '../bytes/byteSource';
 import { malformedAt, READ_LIMITS, refuseFile } from '../document/readErrors';
 import { decodeXmlText } from './decodeText';
 import { runAtOnce, type Steps } from './steps';
-import { XmlFault, XmlScanner, type ScanRules, type WholeElement, type XmlEvent } from './xmlScanner';
+import {
+  XmlFault,
+  XmlScanner,
+  type ScanRules,
+  type WholeElement,
+  type XmlEvent,
+} from './xmlScanner';
 import type { XmlElement } from './xmlTree';
 
 const PIECE_LENGTH = 16 * 1024;

@@ -1,5 +1,12 @@
-import { useContext, useEffect, useId, type ReactElement, type ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import {
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useId,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { Platform, Pressable, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
@@ -39,6 +46,15 @@ function OpenOverlay({ placement, onDismiss, dismissOnBackdrop, children }: Prop
     useOverlays.setState(({ ids }) => ({ ids: [...ids, id] }));
     return () => useOverlays.setState(({ ids }) => ({ ids: ids.filter((other) => other !== id) }));
   }, [id]);
+  const dismissOnEscape = useEffectEvent(({ key }: KeyboardEvent) => {
+    if (key === 'Escape' && !covered) onDismiss();
+  });
+  useEffect(() => {
+    if (Platform.OS !== 'web') return;
+    // Text fields keep their key-down events to themselves.
+    document.addEventListener('keyup', dismissOnEscape);
+    return () => document.removeEventListener('keyup', dismissOnEscape);
+  }, []);
 
   const height = Number.isFinite(keyboardTop) ? keyboardTop : '100%';
   return (
