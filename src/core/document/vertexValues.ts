@@ -84,6 +84,28 @@ export class RunBuilder {
     return true;
   }
 
+  /** Adds tuples that lie `size` apart. On Hermes, a call for each would double the cost. */
+  addTuples(numbers: readonly (number | null)[], size: number): void {
+    const { length } = numbers;
+    const none = NaN;
+    while (this.capacity < this.count + length / size) this.grow();
+    const { xyz } = this;
+    let to = this.count * STRIDE;
+    for (let from = 0; from < length; from += size) {
+      const lon = numbers[from]!;
+      const lat = numbers[from + 1]!;
+      if (lat >= -90 && lat <= 90 && lon >= -180 && lon <= 180) {
+        xyz[to++] = lon;
+        xyz[to++] = lat;
+        xyz[to++] = numbers[from + 2] ?? none;
+      } else {
+        this.count = to / STRIDE;
+        if (this.add(lon, lat, numbers[from + 2] ?? none, none)) to += STRIDE;
+      }
+    }
+    this.count = to / STRIDE;
+  }
+
   finish(): VertexRun {
     const { count, xyz, times } = this;
     if (count === this.capacity) return { xyz, times };

@@ -10,6 +10,8 @@ import type { Steps } from '../xml/steps';
 const SLICE_LENGTH = 32 * 1024;
 const TUPLE = /^[^,]+,[^,]+(,[^,]+)?$/;
 const SPACED_NUMBERS = /^[^,\s]+\s+[^,\s]/;
+/** Each value of JSON that is no number holds one of these. */
+const NOT_NUMBERS = ['"', '[', '{', 'l', 'r'];
 const TUPLE_GAP = /[^,\s](\s+)[^,\s]/g;
 
 export function firstTupleGap(text: string, from = 0): RegExpExecArray | null {
@@ -94,20 +96,15 @@ export function addTuple(builder: RunBuilder, numbers: string[], time = NaN): bo
  */
 function numbersOf(text: string): (number | null)[] {
   const gap = firstTupleGap(text)?.[1];
-  const json = gap ? text.split(gap).join(',null,') : text;
+  const tuples = gap ? text.split(gap) : [text];
   try {
-    const numbers = JSON.parse(`[${json},null]`) as (number | null)[];
+    const numbers = JSON.parse(`[${tuples.join(',null,')},null]`) as (number | null)[];
     const size = numbers.indexOf(null) + 1;
-    let at = 0;
-    while (
-      typeof numbers[at] === 'number' &&
-      typeof numbers[at + 1] === 'number' &&
-      typeof numbers[at + size - 2] === 'number' &&
-      numbers[at + size - 1] === null
-    ) {
-      at += size;
-    }
-    if (size <= 4 && at === numbers.length) return numbers;
+    let at = size - 1;
+    while (numbers[at] === null) at += size;
+    const isEven = at === numbers.length + size - 1 && numbers.length === tuples.length * size;
+    const isPlain = !NOT_NUMBERS.some((mark) => text.includes(mark));
+    if ((size === 3 || size === 4) && isEven && isPlain) return numbers;
   } catch {
     // Not JSON's way of writing numbers: `+1`, `.5`, `007`, uneven spacing.
   }
@@ -135,9 +132,7 @@ function addNumbers(
 ): RunBuilder {
   const size = numbers[2] === null ? 3 : 4;
   const builder = soFar ?? new RunBuilder(numbers.length / size, tally);
-  for (let at = 0; at < numbers.length; at += size) {
-    builder.add(numbers[at]!, numbers[at + 1]!, numbers[at + 2] ?? NaN, NaN);
-  }
+  builder.addTuples(numbers, size);
   return builder;
 }
 
