@@ -139,6 +139,7 @@ test('a hidden file leaves the map', async ({ app }) => {
   await app.tab('Map');
   await map.expectFeatures(0);
   await expect(map.pin('Well')).toHaveCount(0);
+  await expect(app.text('Your files are hidden')).toBeVisible();
 });
 
 test('the base map can be switched, and its credits follow', async ({ app, tiles }) => {

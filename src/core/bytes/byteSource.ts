@@ -5,6 +5,8 @@ export interface ByteSource {
   size: number;
   /** Returns fewer than `length` bytes only at the end. */
   read(offset: number, length: number): Promise<Uint8Array>;
+  /** In a browser, the same bytes in a form that it uploads without stopping the page. */
+  blob?: Blob;
 }
 
 const CHUNK_BYTES = 128 * 1024;

@@ -52,7 +52,7 @@ export function createHttpRemote(access: ServerAccess, signal?: AbortSignal): Ba
         method: 'PUT',
         url: `/blobs/${hash}`,
         headers: { 'Content-Type': 'application/octet-stream' },
-        data: (await collectBytes(streamSource(source))).buffer,
+        data: source.blob ?? (await collectBytes(streamSource(source))).buffer,
         timeout: CALL_TIMEOUT_MS + Math.round(source.size / SLOWEST_UPLOAD_BYTES_PER_MS),
         signal,
       });

@@ -7,11 +7,12 @@ import { useMapViewStore } from '@state/mapViewStore';
 import { useTrackStore } from '@state/recording/trackStore';
 import { ActionButton, BottomCard } from '@ui/kit';
 
-/** Tells a new user where to begin. It makes way for anything else that the map is doing. */
+/** Says where to begin when no file is shown. It makes way for anything else on the map. */
 export function WelcomeCard(): ReactElement | null {
   const { t } = useTranslation('map');
   const [closed, setClosed] = useState(false);
-  const empty = useLibrary((library) => library.files.length === 0);
+  const hasFiles = useLibrary((library) => library.files.length > 0);
+  const empty = useLibrary((library) => !library.files.some((file) => file.visible));
   const idle = useMapViewStore(
     ({ tool, sketches }) => !tool && Object.values(sketches).every((list) => list.length === 0),
   );
@@ -20,7 +21,7 @@ export function WelcomeCard(): ReactElement | null {
   return (
     <BottomCard
       title={t('welcome.title')}
-      subtitle={t('welcome.message')}
+      subtitle={t(hasFiles ? 'welcome.allHidden' : 'welcome.message')}
       onClose={() => setClosed(true)}
     >
       <ActionButton

@@ -2,7 +2,7 @@ import { AppError } from '@core/model/appError';
 
 import { i18n } from '.';
 import { describeError } from './describeError';
-import { createFormat } from './useFormat';
+import { createFormat } from './localFormat';
 
 afterEach(() => i18n.changeLanguage('en'));
 
@@ -62,6 +62,7 @@ it('writes numbers, sizes and dates as each language does', () => {
   expect([0, 999_600, 1_540_000, 25e12].map(createFormat('es').size)).toEqual(
     ['0 B', '1 MB', '1,5 MB', '25.000 GB'].map((text) => text.replace(' ', '\u00a0')),
   );
+  expect(createFormat('en', ['lt-LT', 'en-GB']).date(noon)).toBe('5 Mar 2026');
   expect(createFormat('pl').date(noon)).toBe('5 mar 2026');
   expect(createFormat('pl').dateTime(noon)).toBe('5 mar 2026, 12:00');
 });

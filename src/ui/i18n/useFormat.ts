@@ -1,39 +1,18 @@
+import { getLocales } from 'expo-localization';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-export interface LocalFormat {
-  language: string;
-  number: (value: number, maxDecimals?: number) => string;
-  /** Times are milliseconds since 1970. */
-  date: (time: number) => string;
-  dateTime: (time: number) => string;
-  size: (bytes: number) => string;
-}
-
-const SIZE_UNITS = ['B', 'kB', 'MB', 'GB'];
-const DAY = { year: 'numeric', month: 'short', day: 'numeric' } as const;
-
-export function createFormat(language: string): LocalFormat {
-  const day = new Intl.DateTimeFormat(language, DAY);
-  const moment = new Intl.DateTimeFormat(language, { ...DAY, hour: 'numeric', minute: '2-digit' });
-  const number = (value: number, maxDecimals = 0): string =>
-    value.toLocaleString(language, { maximumFractionDigits: maxDecimals });
-  return {
-    language,
-    number,
-    date: (time) => day.format(time),
-    dateTime: (time) => moment.format(time),
-    size: (bytes) => {
-      let step = 0;
-      while (step < SIZE_UNITS.length - 1 && bytes / 1000 ** step >= 999.5) step += 1;
-      const value = bytes / 1000 ** step;
-      return `${number(value, value < 10 ? 1 : 0)}\u00a0${SIZE_UNITS[step]}`;
-    },
-  };
-}
+import { createFormat, type LocalFormat } from './localFormat';
 
 /** Numbers, dates and sizes as the chosen language writes them. */
 export function useFormat(): LocalFormat {
   const { language } = useTranslation().i18n;
-  return useMemo(() => createFormat(language), [language]);
+  return useMemo(
+    () =>
+      createFormat(
+        language,
+        getLocales().map((locale) => locale.languageTag),
+      ),
+    [language],
+  );
 }
