@@ -1,19 +1,27 @@
 import { spellInstant } from '../document/vertexValues';
 import { countVertices, type VertexRun } from '../model/geometry';
 import type { Steps } from '../xml/steps';
-import { childElements, contentOf, newElement, type XmlElement } from '../xml/xmlTree';
+import {
+  childElements,
+  contentOf,
+  newElement,
+  type XmlElement,
+  type XmlNode,
+} from '../xml/xmlTree';
 import { alignVertices, isSameVertex } from './alignVertices';
 import { spellVertex } from './coordinateLists';
 import { readTrack, splitCoord, VERTICES_PER_STEP } from './readGeometry';
 
 /** A track needs a time for every vertex, so one that lacks it takes one between its neighbours. */
-function fillTimes(times: Float64Array | null): Float64Array | null {
+function* fillTimes(times: Float64Array | null): Steps<Float64Array | null> {
   if (!times?.some(Number.isFinite)) return null;
   const filled = times.slice();
   let known = -1;
   for (let i = 0; i <= times.length; i++) {
+    if ((i + 1) % (10 * VERTICES_PER_STEP) === 0) yield;
     if (Number.isNaN(times[i])) continue;
-    const [from, to] = [times[known] ?? times[i]!, times[i] ?? times[known]!];
+    const from = times[known] ?? times[i]!;
+    const to = times[i] ?? times[known]!;
     for (let gap = known + 1; gap < i; gap++) {
       filled[gap] = Math.round(from + ((to - from) * (gap - known)) / (i - known));
     }
@@ -23,15 +31,18 @@ function fillTimes(times: Float64Array | null): Float64Array | null {
 }
 
 export function* makeTrack(run: VertexRun): Steps<XmlElement> {
-  const times = fillTimes(run.times) ?? [];
-  const whens: (XmlElement | string)[] = [];
-  const coords: (XmlElement | string)[] = [];
-  for (let i = 0; i < times.length; i++) {
-    whens.push('\n', newElement('when', [spellInstant(times[i]!)]));
-    coords.push('\n', newElement('gx:coord', [spellVertex(run, i, ' ')]));
-    if ((i + 1) % VERTICES_PER_STEP === 0) yield;
+  const times = (yield* fillTimes(run.times)) ?? [];
+  const children: XmlNode[] = ['\n'];
+  for (const spell of [
+    (i: number) => newElement('when', [spellInstant(times[i]!)]),
+    (i: number) => newElement('gx:coord', [spellVertex(run, i, ' ')]),
+  ]) {
+    for (let i = 0; i < times.length; i++) {
+      children.push(spell(i), '\n');
+      if ((i + 1) % VERTICES_PER_STEP === 0) yield;
+    }
   }
-  return newElement('gx:Track', whens.concat(coords, '\n'));
+  return newElement('gx:Track', children);
 }
 
 /** Puts `cells` in the places of the children of one name, whose number may differ. */
@@ -54,8 +65,8 @@ export function* patchTrack(track: XmlElement, run: VertexRun): Steps<void> {
   const { run: before, rows } = yield* readTrack(track);
   const origins = yield* alignVertices(before, run);
   const times =
-    fillTimes(run.times) ??
-    fillTimes(Float64Array.from(origins, (origin) => before.times?.[origin] ?? NaN));
+    (yield* fillTimes(run.times)) ??
+    (yield* fillTimes(Float64Array.from(origins, (origin) => before.times?.[origin] ?? NaN)));
 
   // Samples without a position are no vertices, but stay in their places.
   const plan: { row: number; vertex: number }[] = [];

@@ -145,25 +145,25 @@ export function spellStartTag(element: XmlElement): string {
 
 /** The element's source text. `prefix` goes on new elements. */
 export function* spellInSteps(root: XmlElement, prefix = ''): Steps<string> {
-  const pending: XmlNode[] = [root];
+  const open = [{ children: [root] as XmlNode[], next: 0, end: '' }];
   let text = '';
-  for (spellSome(); pending.length > 0; spellSome()) yield;
+  for (spellSome(); open.length > 0; spellSome()) yield;
   return text;
 
   function spellSome(): void {
     const pieces: string[] = [];
-    while (pending.length > 0 && pieces.length < NODES_PER_STEP) {
-      const node = pending.pop()!;
-      if (typeof node === 'string') {
-        pieces.push(node);
-        continue;
+    while (open.length > 0 && pieces.length < NODES_PER_STEP) {
+      const parent = open[open.length - 1]!;
+      const node = parent.children[parent.next++];
+      if (node === undefined) pieces.push(open.pop()!.end);
+      else if (typeof node === 'string') pieces.push(node);
+      else {
+        const { children, head, end } = node;
+        const tag = node.tag || prefix + node.name;
+        const isEmpty = children.length === 0 && end === '';
+        pieces.push(isEmpty ? `<${tag}${head}/>` : `<${tag}${head}>`);
+        if (!isEmpty) open.push({ children, next: 0, end: end || `</${tag}>` });
       }
-      const { children, head, end } = node;
-      const tag = node.tag || prefix + node.name;
-      const isEmpty = children.length === 0 && end === '';
-      pieces.push(isEmpty ? `<${tag}${head}/>` : `<${tag}${head}>`);
-      if (!isEmpty) pending.push(end || `</${tag}>`);
-      for (let i = children.length - 1; i >= 0; i--) pending.push(children[i]!);
     }
     text += pieces.join('');
   }
